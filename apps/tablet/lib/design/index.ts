@@ -1,0 +1,2 @@
+export { themedStyles, useIsNarrow, usePalette } from "./theme";
+export * from "./tokens";
