@@ -3,7 +3,7 @@ import { z } from "zod";
 import { limits } from "../limits";
 import { customerSchema } from "../records/customer";
 import { surveySchema } from "../records/survey";
-import { userSchema } from "../records/user";
+import { roleSchema, userSchema } from "../records/user";
 import { idField, instantField, text } from "../wire/fields";
 
 export const listQuerySchema = z.object({
@@ -19,6 +19,8 @@ export const listQuerySchema = z.object({
 export type ListQuery = z.output<typeof listQuerySchema>;
 
 export const territoryListQuerySchema = listQuerySchema.extend({ territoryId: idField.optional() });
+
+export const userListQuerySchema = territoryListQuerySchema.extend({ role: roleSchema.optional() });
 
 export interface Page<Item> {
   items: Item[];
