@@ -1,0 +1,5 @@
+export * from "./catalogue";
+export * from "./company";
+export * from "./customers";
+export * from "./fieldwork";
+export * from "./orders";
