@@ -1,0 +1,73 @@
+import { ApiClient, type ApiOptions } from "./api/api-client";
+import { Clock } from "./clock";
+import type { Context } from "./context";
+import { Customers } from "./customers/customers";
+import type { SqlConnection } from "./database/connection";
+import { LocalDatabase } from "./database/local-database";
+import { migrate } from "./database/migrate";
+import { migrations } from "./database/migrations";
+import { Drafts } from "./orders/drafts";
+import { Orders } from "./orders/orders";
+import { Outbox } from "./outbox/outbox";
+import { Company } from "./records/company";
+import { type PullState, readPullState } from "./sync/pull-state";
+import { Sync } from "./sync/sync";
+
+export interface EngineOptions {
+  /** The database of this user alone. */
+  connection: SqlConnection;
+  userId: string;
+  api: ApiOptions;
+  newId: () => string;
+  deviceTime: () => number;
+}
+
+/** One signed-in rep's data and its way to head office. A new token takes a new engine. */
+export class Engine {
+  readonly clock: Clock;
+  readonly newId: () => string;
+  /** Tells, after each commit, which topics it changed. Returns the function that unsubscribes. */
+  readonly subscribe: LocalDatabase["changes"]["subscribe"];
+  readonly sync: Sync;
+  readonly outbox: Outbox;
+  readonly company: Company;
+  readonly customers: Customers;
+  readonly drafts: Drafts;
+  readonly orders: Orders;
+
+  /** Touches no network: that begins with `sync.start()` or `sync.now()`. */
+  static async open(options: EngineOptions): Promise<Engine> {
+    await migrate(options.connection, migrations);
+    const database = new LocalDatabase(options.connection);
+    return new Engine(database, await database.read(readPullState), options);
+  }
+
+  private constructor(
+    private readonly database: LocalDatabase,
+    pullState: PullState,
+    { userId, api, newId, deviceTime }: EngineOptions,
+  ) {
+    const clock = new Clock(deviceTime, pullState.clockOffset);
+    const context: Context = {
+      database,
+      clock,
+      userId,
+      newId,
+      requestSync: () => this.sync.request(),
+    };
+    this.clock = clock;
+    this.newId = newId;
+    this.subscribe = database.changes.subscribe;
+    this.sync = new Sync(context, new ApiClient(api), pullState);
+    this.outbox = new Outbox(context);
+    this.company = new Company(context);
+    this.customers = new Customers(context);
+    this.drafts = new Drafts(context);
+    this.orders = new Orders(context);
+  }
+
+  async close(): Promise<void> {
+    await this.sync.stop();
+    await this.database.close();
+  }
+}

@@ -1,0 +1,14 @@
+export { ApiClient } from "./api/api-client";
+export { type Failure, NOT_OUR_SERVER, type Refusal, type Reply } from "./api/reply";
+export type { CustomerView } from "./customers/queries";
+export type { SqlConnection, SqlValue } from "./database/connection";
+export type { Topic } from "./database/local-database";
+export { Engine, type EngineOptions } from "./engine";
+export { RuleError, StorageError, messageOf } from "./errors";
+export * from "./orders/draft";
+export type { DraftSummary } from "./orders/drafts";
+export type { OrderSummary, OrderView, SentOrderStatus } from "./orders/orders";
+export type { OutboxItem } from "./outbox/items";
+export type { OutboxKind } from "./outbox/kinds";
+export type { OutboxCounts, OutboxEntry } from "./outbox/outbox";
+export type { SyncStatus } from "./sync/sync";
