@@ -1,4 +1,5 @@
 import { ApiClient, type ApiOptions } from "./api/api-client";
+import { Products } from "./catalogue/products";
 import { Clock } from "./clock";
 import type { Context } from "./context";
 import { Customers } from "./customers/customers";
@@ -9,6 +10,8 @@ import { migrations } from "./database/migrations";
 import { Drafts } from "./orders/drafts";
 import { Orders } from "./orders/orders";
 import { Outbox } from "./outbox/outbox";
+import type { PictureSource } from "./pictures/picture-cache";
+import { pictureSource } from "./pictures/picture-source";
 import { Company } from "./records/company";
 import { type PullState, readPullState } from "./sync/pull-state";
 import { Sync } from "./sync/sync";
@@ -32,8 +35,10 @@ export class Engine {
   readonly outbox: Outbox;
   readonly company: Company;
   readonly customers: Customers;
+  readonly products: Products;
   readonly drafts: Drafts;
   readonly orders: Orders;
+  readonly pictureSource: PictureSource;
 
   /** Touches no network: that begins with `sync.start()` or `sync.now()`. */
   static async open(options: EngineOptions): Promise<Engine> {
@@ -58,10 +63,13 @@ export class Engine {
     this.clock = clock;
     this.newId = newId;
     this.subscribe = database.changes.subscribe;
-    this.sync = new Sync(context, new ApiClient(api), pullState);
+    const client = new ApiClient(api);
+    this.sync = new Sync(context, client, pullState);
+    this.pictureSource = pictureSource(database, client);
     this.outbox = new Outbox(context);
     this.company = new Company(context);
     this.customers = new Customers(context);
+    this.products = new Products(context);
     this.drafts = new Drafts(context);
     this.orders = new Orders(context);
   }

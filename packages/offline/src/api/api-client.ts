@@ -80,6 +80,17 @@ export class ApiClient {
     return this.request({ method: "POST", url, data }, reply);
   }
 
+  /** A file's bytes, or null if the server has none there. Unlike the rest, it throws on failure. */
+  async download(url: string): Promise<Uint8Array<ArrayBuffer> | null> {
+    const { status, data, headers } = await this.http.get<ArrayBuffer>(url, {
+      responseType: "arraybuffer",
+      timeout: this.timeoutMs * 4,
+      validateStatus: (status) => status === 200 || status === 404,
+    });
+    const isOur404 = status === 404 && String(headers["content-type"]).includes("json");
+    return isOur404 ? null : new Uint8Array(data);
+  }
+
   /** Ends the requests under way, and any later one at once. */
   abort(): void {
     this.aborter.abort();

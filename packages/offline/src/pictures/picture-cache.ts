@@ -1,5 +1,6 @@
 import type { PictureSize } from "@sales-crm/domain";
 
+import { Listeners } from "../listeners";
 import {
   type PictureFolder,
   isWholePicture,
@@ -9,7 +10,7 @@ import {
 } from "./picture-files";
 
 export interface PictureSource {
-  /** Of the products on sale, those that a rep will see first at the front. */
+  /** Of the products on sale. */
   imageUrls(): Promise<string[]>;
   /** Null when the server has no such picture. Throws when the server cannot be reached. */
   download(path: string): Promise<Uint8Array<ArrayBuffer> | null>;
@@ -39,17 +40,13 @@ export class PictureCache {
   private needsFullPass = true;
   private paused = false;
   private work: Promise<void> = Promise.resolve();
-  private readonly listeners = new Set<() => void>();
+  private readonly changes = new Listeners<void>();
+  readonly subscribe = this.changes.subscribe;
 
   constructor(
     private readonly folder: PictureFolder,
     private readonly source: PictureSource,
   ) {}
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   /** The file to show, if any. A thumbnail stands in until its slide has arrived. */
   nameToShow(imageUrl: string, size: PictureSize): string | null {
@@ -60,7 +57,7 @@ export class PictureCache {
 
   /** Finds what earlier runs stored. It makes no request. */
   open(): Promise<void> {
-    return this.enqueue(async () => void (await this.takeStock()));
+    return this.enqueue(() => this.takeStock());
   }
 
   /** Fetches what is missing and removes what no product uses. Call it after each complete sync. */
@@ -69,11 +66,11 @@ export class PictureCache {
     return this.enqueue(async () => {
       if (this.paused || !(this.needsFullPass || (await this.hasLostFiles()))) return;
       this.needsFullPass = false;
-      const wanted = await this.takeStock();
+      await this.takeStock();
+      const wanted = wantedNames(await this.source.imageUrls());
       await this.prune(wanted);
       await this.fetchMissing(wanted);
       this.heldAtLastCount = [...this.held];
-      if (this.progress.missing > 0) this.needsFullPass = true;
     });
   }
 
@@ -102,19 +99,12 @@ export class PictureCache {
 
   private report(changes: Partial<PictureProgress>): void {
     this.progress = { ...this.progress, ...changes };
-    this.listeners.forEach((listener) => listener());
+    this.changes.emit();
   }
 
-  private async takeStock(): Promise<Set<string>> {
-    const [stored, imageUrls] = await Promise.all([this.folder.list(), this.source.imageUrls()]);
-    const wanted = wantedNames(imageUrls);
-    this.held = new Set(stored);
-    this.report({ wanted: wanted.size, missing: this.missingOf(wanted).length });
-    return wanted;
-  }
-
-  private missingOf(wanted: Set<string>): string[] {
-    return [...wanted].filter((name) => !this.held.has(name));
+  private async takeStock(): Promise<void> {
+    this.held = new Set(await this.folder.list());
+    this.changes.emit();
   }
 
   /** Looks at a few files in turn, so that a sync with nothing new costs the same at any size. */
@@ -134,14 +124,17 @@ export class PictureCache {
   }
 
   private async fetchMissing(wanted: Set<string>): Promise<void> {
-    const queue = this.missingOf(wanted).values();
+    const missing = [...wanted].filter((name) => !this.held.has(name));
+    this.report({ wanted: wanted.size, missing: missing.length, fetching: missing.length > 0 });
+    const queue = missing.values();
+    let settled = 0;
     let failuresInARow = 0;
     const worker = async (): Promise<void> => {
       for (const name of queue) {
         if (this.paused || failuresInARow >= FAILURES_TO_GIVE_UP) return;
-        if (!this.progress.fetching) this.report({ fetching: true });
         try {
           await this.fetchOne(name);
+          settled += 1;
           failuresInARow = 0;
         } catch {
           failuresInARow += 1;
@@ -149,6 +142,7 @@ export class PictureCache {
       }
     };
     await Promise.all(Array.from({ length: PARALLEL_DOWNLOADS }, worker));
+    if (settled < missing.length) this.needsFullPass = true;
     this.report({ fetching: false });
   }
 

@@ -37,7 +37,7 @@ describe("the picture cache", () => {
   it("counts down what is missing", async () => {
     const { cache } = setUp(urlsOf(2));
     const missing = new Set();
-    cache.subscribe(() => missing.add(cache.progress.missing));
+    cache.subscribe(() => cache.progress.fetching && missing.add(cache.progress.missing));
     await cache.refresh();
     expect([...missing]).toEqual([4, 3, 2, 1, 0]);
     expect(cache.progress).toEqual({ wanted: 4, missing: 0, fetching: false });
