@@ -1,3 +1,4 @@
+import { messageOf } from "@sales-crm/offline";
 import { create } from "zustand";
 
 interface Question {
@@ -40,8 +41,5 @@ export function toast(message: string, action?: Toast["action"]): void {
 
 export const dismissToast = (): void => usePrompts.setState({ toast: null });
 
-export const errorMessage = (error: unknown): string =>
-  error instanceof Error ? error.message : String(error);
-
 /** For the `catch` of an action that has no field to put its error beside. */
-export const toastError = (error: unknown): void => toast(errorMessage(error));
+export const toastError = (error: unknown): void => toast(messageOf(error));

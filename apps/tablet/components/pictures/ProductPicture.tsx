@@ -1,0 +1,68 @@
+import type { PictureSize } from "@sales-crm/domain";
+import { Image } from "expo-image";
+import { type ReactNode, memo, useSyncExternalStore } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { Icon } from "@/components/ui";
+import { radius, themedStyles } from "@/lib/design";
+import { usePictureUri } from "@/lib/device/picture-folder";
+import { usePictures } from "@/lib/engine";
+
+interface ProductPictureProps {
+  imageUrl: string | null;
+  size: PictureSize;
+  /** Gives it its width and height. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Shows what the tablet has stored, or a placeholder. It never asks the server. */
+export const ProductPicture = memo(function ProductPicture({
+  imageUrl,
+  size,
+  style,
+}: ProductPictureProps): ReactNode {
+  const styles = useStyles();
+  const pictures = usePictures();
+  const name = useSyncExternalStore(pictures.subscribe, () =>
+    imageUrl ? pictures.nameToShow(imageUrl, size) : null,
+  );
+  return (
+    <View aria-hidden style={[styles.frame, name ? styles.paper : styles.placeholder, style]}>
+      {name ? (
+        <StoredPicture name={name} onLost={pictures.lost} />
+      ) : (
+        <Icon name="image-outline" size={size === "slide" ? 64 : 24} />
+      )}
+    </View>
+  );
+});
+
+function StoredPicture({ name, onLost }: { name: string; onLost: (name: string) => void }) {
+  const uri = usePictureUri(name, onLost);
+  if (!uri) return null;
+  return (
+    <Image
+      source={uri}
+      recyclingKey={name}
+      contentFit="contain"
+      // The file is our disk cache already; a second copy would only fill the tablet.
+      cachePolicy="memory"
+      loading="eager"
+      accessibilityLabel=""
+      onError={() => onLost(name)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: radius.control - 2,
+  },
+  // Packs are photographed on white, which would show as a ragged box on a dark card.
+  paper: { backgroundColor: "#ffffff" },
+  placeholder: { backgroundColor: palette.quiet },
+}));

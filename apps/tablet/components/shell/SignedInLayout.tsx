@@ -1,0 +1,30 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { Portal } from "react-native-paper";
+
+import { useSettingsQuery } from "@/lib/engine";
+
+import { BannerFrame } from "./BannerFrame";
+import { WorkspaceProvider } from "./WorkspaceProvider";
+
+export function SignedInLayout(): ReactNode {
+  return (
+    <WorkspaceProvider>
+      <Screens />
+    </WorkspaceProvider>
+  );
+}
+
+function Screens(): ReactNode {
+  if (useSettingsQuery().isPending) return null;
+  return (
+    // Sheets are drawn here, where they can reach the engine.
+    <Portal.Host>
+      <BannerFrame>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </BannerFrame>
+    </Portal.Host>
+  );
+}

@@ -1,0 +1,21 @@
+import type { SqlConnection, SqlValue } from "@sales-crm/offline";
+import { type SQLiteStatement, openDatabaseAsync } from "expo-sqlite";
+
+/** Each user has a file of their own, so that reps who share a tablet never see each other's work. */
+export async function openUserDatabase(userId: string): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(`user-${userId}.db`);
+  // FULL makes a commit outlast a flat battery. The browser build has no WAL, and ignores that part.
+  await database.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL");
+
+  // Every call crosses to another thread, so a statement is prepared only once. Closing frees them.
+  const statements = new Map<string, SQLiteStatement>();
+  return {
+    exec: (sql) => database.execAsync(sql),
+    async query<Row>(sql: string, params: SqlValue[]) {
+      const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+      statements.set(sql, statement);
+      return (await statement.executeAsync<Row>(params)).getAllAsync();
+    },
+    close: () => database.closeAsync(),
+  };
+}

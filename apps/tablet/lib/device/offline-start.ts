@@ -1,0 +1,2 @@
+/** An installed app has its own files at hand. */
+export function keepAppForOfflineStart(): void {}
