@@ -1,0 +1,70 @@
+import sqlite from "node-sqlite3-wasm";
+
+import type { SqlConnection, SqlValue } from "../src/database/connection";
+
+/** A tablet's storage: one real SQLite database, which outlives the connections to it. */
+export class Disk {
+  private readonly database: sqlite.Database;
+  private connection: SqlConnection | null = null;
+  private statementsLeft = Infinity;
+  /** Statements run so far, over all connections. */
+  statements = 0;
+
+  /** In memory, unless a file is named. */
+  constructor(file?: string) {
+    this.database = new sqlite.Database(file);
+  }
+
+  /** Ends any earlier connection, as the death of its process would. */
+  connect(): SqlConnection {
+    this.crash();
+    const run = async <Result>(statement: () => Result): Promise<Result> => {
+      if (this.connection === connection && this.statementsLeft-- === 0) this.crash();
+      if (this.connection !== connection) throw new Error("The app was killed");
+      this.statements += 1;
+      return statement();
+    };
+    const connection: SqlConnection = {
+      exec: (sql) => run(() => this.database.exec(sql)),
+      query: (sql, params) => run(() => this.rows(sql, ...params)),
+      close: async () => void (this.connection === connection && this.crash()),
+    };
+    this.connection = connection;
+    return connection;
+  }
+
+  get crashed(): boolean {
+    return this.connection === null;
+  }
+
+  /** What was not committed is lost, and the connection runs nothing more. */
+  crash(): void {
+    if (this.database.isOpen && this.database.inTransaction) this.database.exec("ROLLBACK");
+    this.connection = null;
+    this.statementsLeft = Infinity;
+  }
+
+  crashAfter(statements: number): void {
+    this.statementsLeft = statements;
+  }
+
+  /** From now on, SQLite itself refuses a write that needs another page. */
+  fill(): void {
+    this.database.exec("VACUUM; PRAGMA max_page_count = 1");
+  }
+
+  makeRoom(): void {
+    this.database.exec("PRAGMA max_page_count = 1000000");
+  }
+
+  /** Looks at the database behind the engine's back. */
+  rows<Row>(sql: string, ...params: SqlValue[]): Row[] {
+    return this.database.all(sql, params) as Row[];
+  }
+
+  /** Frees SQLite's memory, which the garbage collector does not. */
+  destroy(): void {
+    this.crash();
+    if (this.database.isOpen) this.database.close();
+  }
+}

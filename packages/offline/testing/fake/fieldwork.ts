@@ -1,0 +1,68 @@
+import {
+  type CallUpload,
+  type Journey,
+  type ProfileAnswer,
+  type Receipt,
+  type SurveyResponseUpload,
+  type User,
+  profileAnswerKey,
+} from "@sales-crm/domain";
+
+import { surveyResponseKey } from "../../src/records/tables";
+import { noteVisit, repsCustomer } from "./customers";
+import { isLatestEdit, notInFuture, withPostedStamp } from "./edits";
+import { ApiError } from "./refusal";
+import type { Store } from "./store";
+
+export const journeyKey = (userId: string, date: string): string => `${userId}:${date}`;
+
+export function receiveCall(store: Store, rep: User, call: CallUpload): Receipt {
+  const customer = repsCustomer(store, rep, call.customerId);
+  if (!store.row("calls", call.id)) {
+    const at = notInFuture(store, call.at);
+    store.put("calls", call.id, { record: { ...call, at, userId: rep.id } });
+    if (call.outcome === "visited") noteVisit(store, customer, at);
+  }
+  return { id: call.id };
+}
+
+export function receiveResponse(store: Store, rep: User, response: SurveyResponseUpload): Receipt {
+  repsCustomer(store, rep, response.customerId);
+  if (!store.row("surveys", response.surveyId)) {
+    throw new ApiError(422, "not_found", "Head office does not have this survey.");
+  }
+  const key = surveyResponseKey(response);
+  const record = store.row("surveyResponses", key)?.record ?? {
+    ...response,
+    userId: rep.id,
+    submittedAt: notInFuture(store, response.submittedAt),
+  };
+  store.put("surveyResponses", key, { record });
+  return { id: response.id };
+}
+
+export function receiveAnswer(store: Store, rep: User, answer: ProfileAnswer): Receipt {
+  repsCustomer(store, rep, answer.customerId);
+  if (!store.row("profileQuestions", answer.questionId)) {
+    throw new ApiError(422, "not_found", "Head office does not have this question.");
+  }
+  keepLatest(store, "profileAnswers", profileAnswerKey(answer), answer);
+  return { id: profileAnswerKey(answer) };
+}
+
+export function receiveJourney(store: Store, rep: User, journey: Journey): Receipt {
+  keepLatest(store, "journeys", journeyKey(rep.id, journey.date), journey);
+  return { id: journey.date };
+}
+
+function keepLatest(
+  store: Store,
+  name: "journeys" | "profileAnswers",
+  key: string,
+  posted: Journey | ProfileAnswer,
+): void {
+  const row = store.row(name, key);
+  if (!isLatestEdit(store, row, posted.updatedAt)) return store.put(name, key);
+  const record = { ...posted, updatedAt: notInFuture(store, posted.updatedAt) };
+  store.put(name, key, { record, ...withPostedStamp(row, posted.updatedAt) });
+}
