@@ -1,0 +1,3 @@
+export { CustomerImportPage as default } from "@/components/imports/ImportPage";
+
+export const metadata = { title: "Import customers" };

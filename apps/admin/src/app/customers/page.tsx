@@ -1,0 +1,3 @@
+export { CustomersPage as default } from "@/components/customers/CustomersPage";
+
+export const metadata = { title: "Customers" };

@@ -1,0 +1,3 @@
+export { OrdersPage as default } from "@/components/orders/OrdersPage";
+
+export const metadata = { title: "Orders" };

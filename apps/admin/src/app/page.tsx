@@ -1,0 +1,3 @@
+export { HomePage as default } from "@/components/start/HomePage";
+
+export const metadata = { title: "Head office" };

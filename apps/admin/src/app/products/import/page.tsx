@@ -1,0 +1,3 @@
+export { ProductImportPage as default } from "@/components/imports/ImportPage";
+
+export const metadata = { title: "Import products" };

@@ -1,0 +1,3 @@
+export { ProductsPage as default } from "@/components/products/ProductsPage";
+
+export const metadata = { title: "Products" };

@@ -1,0 +1,3 @@
+export { PicturesPage as default } from "@/components/products/PicturesPage";
+
+export const metadata = { title: "Upload pictures" };

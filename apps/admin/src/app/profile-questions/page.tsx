@@ -1,0 +1,3 @@
+export { QuestionsPage as default } from "@/components/questions/QuestionsPage";
+
+export const metadata = { title: "Profile questions" };

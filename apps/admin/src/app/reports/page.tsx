@@ -1,0 +1,3 @@
+export { ReportsPage as default } from "@/components/reports/ReportsPage";
+
+export const metadata = { title: "Reports" };

@@ -1,0 +1,3 @@
+export { SettingsPage as default } from "@/components/settings/SettingsPage";
+
+export const metadata = { title: "Settings" };

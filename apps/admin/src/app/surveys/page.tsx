@@ -1,0 +1,3 @@
+export { SurveysPage as default } from "@/components/surveys/SurveysPage";
+
+export const metadata = { title: "Surveys" };

@@ -1,0 +1,3 @@
+export { UsersPage as default } from "@/components/users/UsersPage";
+
+export const metadata = { title: "Users" };
