@@ -1,4 +1,5 @@
 export * from "./days";
+export * from "./diary";
 export * from "./limits";
 export * from "./money";
 export * from "./office/imports";

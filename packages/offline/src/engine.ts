@@ -1,5 +1,6 @@
 import { ApiClient, type ApiOptions } from "./api/api-client";
 import { Products } from "./catalogue/products";
+import { Calls } from "./calls/calls";
 import { Clock } from "./clock";
 import type { Context } from "./context";
 import { Customers } from "./customers/customers";
@@ -7,12 +8,17 @@ import type { SqlConnection } from "./database/connection";
 import { LocalDatabase } from "./database/local-database";
 import { migrate } from "./database/migrate";
 import { migrations } from "./database/migrations";
+import { Diary } from "./journeys/diary";
+import { Journeys } from "./journeys/journeys";
 import { Drafts } from "./orders/drafts";
 import { Orders } from "./orders/orders";
 import { Outbox } from "./outbox/outbox";
 import type { PictureSource } from "./pictures/picture-cache";
 import { pictureSource } from "./pictures/picture-source";
+import { Profiles } from "./profiles/profiles";
 import { Company } from "./records/company";
+import { Reports } from "./reports/reports";
+import { Surveys } from "./surveys/surveys";
 import { type PullState, readPullState } from "./sync/pull-state";
 import { Sync } from "./sync/sync";
 
@@ -38,6 +44,12 @@ export class Engine {
   readonly products: Products;
   readonly drafts: Drafts;
   readonly orders: Orders;
+  readonly journeys: Journeys;
+  readonly diary: Diary;
+  readonly calls: Calls;
+  readonly profiles: Profiles;
+  readonly surveys: Surveys;
+  readonly reports: Reports;
   readonly pictureSource: PictureSource;
 
   /** Touches no network: that begins with `sync.start()` or `sync.now()`. */
@@ -72,6 +84,12 @@ export class Engine {
     this.products = new Products(context);
     this.drafts = new Drafts(context);
     this.orders = new Orders(context);
+    this.journeys = new Journeys(context);
+    this.diary = new Diary(context);
+    this.calls = new Calls(context);
+    this.profiles = new Profiles(context);
+    this.surveys = new Surveys(context);
+    this.reports = new Reports(context);
   }
 
   async close(): Promise<void> {

@@ -29,3 +29,7 @@ export type Call = z.output<typeof callSchema>;
 /** The body of `POST /calls`. The token says who made the call. */
 export const callUploadSchema = callSchema.omit({ userId: true });
 export type CallUpload = z.output<typeof callUploadSchema>;
+
+/** What a rep types about a call. */
+export const callDetailsSchema = callSchema.pick({ outcome: true, notes: true });
+export type CallDetails = z.output<typeof callDetailsSchema>;

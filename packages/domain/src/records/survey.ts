@@ -42,12 +42,17 @@ export const surveyInputSchema = surveyFieldsSchema.refine(
 export const surveySchema = surveyFieldsSchema.extend({ id: idField });
 export type Survey = z.output<typeof surveySchema>;
 
+const answerField = z.int().or(text("An answer", limits.noteLength));
+
+/** Blank text stands for no answer. */
+export type FormAnswer = z.output<typeof answerField>;
+
 export const surveyResponseSchema = z.object({
   id: idField,
   surveyId: idField,
   customerId: idField,
   userId: idField,
-  answers: z.record(text("Question id", 64), z.int().or(text("An answer", limits.noteLength))),
+  answers: z.record(text("Question id", 64), answerField),
   submittedAt: instantField,
 });
 export type SurveyResponse = z.output<typeof surveyResponseSchema>;
@@ -56,6 +61,8 @@ export type SurveyAnswers = SurveyResponse["answers"];
 /** The body of `POST /surveys`. The token says who asked. */
 export const surveyResponseUploadSchema = surveyResponseSchema.omit({ userId: true });
 export type SurveyResponseUpload = z.output<typeof surveyResponseUploadSchema>;
+
+export const ALREADY_ANSWERED = "Already answered";
 
 export const isSurveyActive = (survey: Survey, day: Day): boolean =>
   survey.activeFrom <= day && day <= survey.activeTo;
@@ -79,3 +86,16 @@ export function surveyAnswerProblem(
     ? null
     : "Choose an answer";
 }
+
+/** A response's answers in the order of the survey's questions, as a form holds them. */
+export const surveyFormSchema = (
+  survey: Survey,
+): z.ZodType<{ answers: FormAnswer[] }, { answers: FormAnswer[] }> =>
+  z.object({
+    answers: z.array(answerField).superRefine((answers, context) =>
+      survey.questions.forEach((question, index) => {
+        const message = surveyAnswerProblem(question, answers[index]);
+        if (message) context.addIssue({ code: "custom", message, path: [index] });
+      }),
+    ),
+  });

@@ -24,6 +24,7 @@ const firstSchema = `
   ${synced("customers", "codeKey TEXT, searchText TEXT, deletedAt TEXT,")}
   CREATE INDEX customersByCode ON customers (codeKey);
   CREATE INDEX customersListed ON customers (searchText) WHERE NOT gone AND deletedAt IS NULL;
+  CREATE INDEX customersHere ON customers (id) WHERE NOT gone;
 
   ${synced(
     "orders",
@@ -31,6 +32,7 @@ const firstSchema = `
      total INTEGER, lineCount INTEGER,`,
   )}
   CREATE INDEX ordersByCustomer ON orders (customerId, queuedAt);
+  CREATE INDEX ordersByTime ON orders (queuedAt, status, customerId, total, id);
 
   ${synced("calls", "customerId TEXT, userId TEXT, at TEXT, outcome TEXT,")}
   CREATE INDEX callsByCustomer ON calls (customerId, at);
@@ -67,6 +69,22 @@ const firstSchema = `
     UNIQUE (kind, recordId)
   );
   CREATE INDEX outboxByCustomer ON outbox (customerId);
+
+  -- Whose a calendar event is, where the rep has said so. NULL: no one's.
+  CREATE TABLE diaryLinks (eventId TEXT PRIMARY KEY NOT NULL, customerId TEXT);
+
+  -- The product report so far, and the orders that are in it. Both can be made again.
+  CREATE TABLE totalledOrders (orderId TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
+  CREATE TABLE productTotals (
+    productId TEXT PRIMARY KEY NOT NULL,
+    sku TEXT,
+    name TEXT,
+    cases INTEGER,
+    splits INTEGER,
+    distributionCases INTEGER,
+    distributionSplits INTEGER,
+    total INTEGER
+  ) WITHOUT ROWID;
 
   CREATE TABLE pullState (
     epoch TEXT,

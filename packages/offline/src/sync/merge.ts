@@ -50,7 +50,7 @@ async function settle<Row extends Stored<Collection>>(
   ours: Row,
   theirs: Row,
 ): Promise<Row> {
-  if (isLaterEdit(ours, theirs)) {
+  if (isLaterEdit(ours, theirs) || addsNextCall(ours, theirs)) {
     await noteServerCopy(tx, item.id, theirs);
     return ours;
   }
@@ -69,6 +69,10 @@ async function settle<Row extends Stored<Collection>>(
 
 const isLaterEdit = (ours: Stored<Collection>, theirs: Stored<Collection>): boolean =>
   "updatedAt" in ours && "updatedAt" in theirs && ours.updatedAt > theirs.updatedAt;
+
+/** A call is never edited, but gains its next call date once the rep has answered the prompt. */
+const addsNextCall = (ours: Stored<Collection>, theirs: Stored<Collection>): boolean =>
+  "outcome" in ours && "outcome" in theirs && Boolean(ours.nextCallDate) && !theirs.nextCallDate;
 
 const isOtherOrder = (ours: Stored<Collection>, theirs: Stored<Collection>): boolean =>
   "lines" in ours && "lines" in theirs && orderContent(ours) !== orderContent(theirs);

@@ -18,10 +18,13 @@ export const journeyKey = (userId: string, date: string): string => `${userId}:$
 
 export function receiveCall(store: Store, rep: User, call: CallUpload): Receipt {
   const customer = repsCustomer(store, rep, call.customerId);
-  if (!store.row("calls", call.id)) {
+  const stored = store.row("calls", call.id)?.record;
+  if (!stored) {
     const at = notInFuture(store, call.at);
     store.put("calls", call.id, { record: { ...call, at, userId: rep.id } });
     if (call.outcome === "visited") noteVisit(store, customer, at);
+  } else if (stored.userId === rep.id && call.nextCallDate && !stored.nextCallDate) {
+    store.put("calls", call.id, { record: { ...stored, nextCallDate: call.nextCallDate } });
   }
   return { id: call.id };
 }
