@@ -1,0 +1,42 @@
+import { type Instant, countOf, localDayStart, orderReference } from "@sales-crm/domain";
+import type { OutboxEntry, OutboxKind } from "@sales-crm/offline";
+import { format } from "date-fns/format";
+
+import type { IconName } from "@/components/ui";
+import { timeAgo } from "@/lib/time-ago";
+
+export const KINDS: Record<OutboxKind, { noun: string; icon: IconName }> = {
+  order: { noun: "Order", icon: "receipt-outline" },
+  customer: { noun: "Customer details", icon: "storefront-outline" },
+  call: { noun: "Call", icon: "call-outline" },
+  survey: { noun: "Survey", icon: "clipboard-outline" },
+  profile: { noun: "Profile answer", icon: "list-outline" },
+  journey: { noun: "Journey plan", icon: "map-outline" },
+};
+
+export function titleOf({ kind, recordId, customerName }: OutboxEntry): string {
+  if (kind === "journey") return format(localDayStart(recordId), "EEEE d MMMM");
+  return customerName ?? "A customer no longer on this tablet";
+}
+
+export function nounOf({ kind, recordId, customerCode }: OutboxEntry): string {
+  if (kind === "order") return `Order ${orderReference(recordId)}`;
+  return kind === "customer" && customerCode ? `Customer ${customerCode}` : KINDS[kind].noun;
+}
+
+/** "Order 3F2A-91C4 · 5 min ago · 2 attempts". */
+export const detailsOf = (entry: OutboxEntry, now: Instant): string =>
+  [
+    nounOf(entry),
+    timeAgo(entry.queuedAt, now),
+    entry.attempts > 0 && countOf(entry.attempts, "attempt"),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+
+/** Why an item that has not failed is still here. */
+export function reasonForWaiting(entry: OutboxEntry, offline: boolean): string {
+  if (entry.heldBack) return "Goes as soon as head office has this new customer.";
+  if (entry.lastError) return `${entry.lastError} It is tried again by itself.`;
+  return offline ? "Goes by itself when there is a connection." : "On its way.";
+}
