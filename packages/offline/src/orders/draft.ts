@@ -57,6 +57,14 @@ export function withQuantity(draft: Draft, line: OrderLine, quantity: Quantity):
 export const withQuote = (draft: Draft, line: OrderLine, quote: Quote): Draft =>
   withLine(draft, priced({ ...line, ...quote }));
 
+/** Puts a removed line back where it stood, at its own quote, unless it has been entered anew. */
+export function withLineRestored(draft: Draft, line: OrderLine, index: number): Draft {
+  if (findLine(draft, line.productId, line.lineType)) return draft;
+  const lines = withLine(draft, line).lines.slice(0, -1);
+  lines.splice(index, 0, line);
+  return { ...draft, lines };
+}
+
 /** Replaces the line for that product and type where it stands, or adds it at the end. */
 function withLine(draft: Draft, line: OrderLine): Draft {
   const existing = findLine(draft, line.productId, line.lineType);

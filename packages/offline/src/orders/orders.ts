@@ -2,8 +2,9 @@ import type { Instant, Money, OrderStatus } from "@sales-crm/domain";
 
 import type { Context } from "../context";
 import { type OutboxItem, findItem } from "../outbox/items";
-import { findRecord } from "../records/store";
+import { findRecord, selectRecords } from "../records/store";
 import type { StoredOrder } from "../records/tables";
+import { type Habits, habitsFrom } from "./habits";
 
 export type SentOrderStatus = Exclude<OrderStatus, "draft">;
 
@@ -24,6 +25,9 @@ export interface OrderView extends Omit<StoredOrder, "status"> {
 const statusOf = (stored: StoredOrder["status"], refused: unknown): SentOrderStatus =>
   stored === "queued" && refused ? "failed" : stored;
 
+/** Enough to tell a habit from a whim, and few enough that a dropped product fades out. */
+const ORDERS_FOR_HABITS = 20;
+
 /** Orders from Send onwards, which are read-only. */
 export class Orders {
   constructor(private readonly context: Context) {}
@@ -34,6 +38,21 @@ export class Orders {
       const outboxItem = await findItem(reader, "order", id);
       return order && { ...order, status: statusOf(order.status, outboxItem?.refusal), outboxItem };
     });
+  }
+
+  /** Waiting orders count; those that head office refused do not. */
+  async habits(customerId: string): Promise<Habits> {
+    const orders = await this.context.database.read((reader) =>
+      selectRecords(
+        reader,
+        "orders",
+        `WHERE customerId = ? AND (status != 'queued' OR id NOT IN (
+           SELECT recordId FROM outbox WHERE kind = 'order' AND refusal IS NOT NULL
+         )) ORDER BY queuedAt DESC LIMIT ${ORDERS_FOR_HABITS}`,
+        customerId,
+      ),
+    );
+    return habitsFrom(orders);
   }
 
   /** A customer's orders, the latest first. */
