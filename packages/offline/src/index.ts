@@ -10,7 +10,14 @@ export type { PlannedStop } from "./journeys/journeys";
 export * from "./orders/draft";
 export type { DraftSummary } from "./orders/drafts";
 export { type Habits, quantityAgain, repeatOrder, sameQuantity } from "./orders/habits";
-export { type LineConcern, lineConcern, reviewDraft, wasRefused } from "./orders/review";
+export {
+  type DraftReview,
+  LINE_REFUSED,
+  type LineConcern,
+  lineConcern,
+  reviewDraft,
+  wasRefused,
+} from "./orders/review";
 export type { OrderSummary, OrderView, SentOrderStatus } from "./orders/orders";
 export type { OutboxItem } from "./outbox/items";
 export type { OutboxKind } from "./outbox/kinds";

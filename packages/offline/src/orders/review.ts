@@ -12,6 +12,7 @@ import type { Catalogue } from "../catalogue/catalogue";
 import type { Draft } from "./draft";
 
 const NO_LONGER_SOLD = "No longer sold";
+export const LINE_REFUSED = "Head office refused this line";
 
 /** What the rep should see about a line before Send. */
 export type LineConcern =
@@ -36,8 +37,7 @@ export function lineConcern(
   if (!product) return { kind: "withdrawn", message: NO_LONGER_SOLD };
   const message = quantityProblem(line, line.caseSize);
   if (message) return { kind: "quantity", message };
-  if (wasRefused(line, refusal))
-    return { kind: "refused", message: "Head office refused this line" };
+  if (wasRefused(line, refusal)) return { kind: "refused", message: LINE_REFUSED };
   return hasNewTerms(line, product) ? { kind: "newTerms", product } : null;
 }
 
