@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { Portal } from "react-native-paper";
 
+import { useCatalogueAhead } from "@/lib/catalogue";
 import { useSettingsQuery } from "@/lib/engine";
 
 import { BannerFrame } from "./BannerFrame";
@@ -16,6 +17,7 @@ export function SignedInLayout(): ReactNode {
 }
 
 function Screens(): ReactNode {
+  useCatalogueAhead();
   if (useSettingsQuery().isPending) return null;
   return (
     // Sheets are drawn here, where they can reach the engine.
@@ -23,6 +25,8 @@ function Screens(): ReactNode {
       <BannerFrame>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
+          {/* A swipe there turns the slide. */}
+          <Stack.Screen name="customers/[id]/present" options={{ gestureEnabled: false }} />
         </Stack>
       </BannerFrame>
     </Portal.Host>

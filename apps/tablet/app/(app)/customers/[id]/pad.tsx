@@ -1,0 +1,1 @@
+export { OrderPadScreen as default } from "@/components/pad/OrderPadScreen";

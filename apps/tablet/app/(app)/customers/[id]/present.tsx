@@ -1,0 +1,1 @@
+export { PresenterScreen as default } from "@/components/presenter/PresenterScreen";

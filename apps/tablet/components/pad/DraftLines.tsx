@@ -1,0 +1,125 @@
+import type { OrderLine } from "@sales-crm/domain";
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import {
+  type ReactNode,
+  type Ref,
+  memo,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+} from "react";
+import { StyleSheet, View } from "react-native";
+
+import { DistributionHeading } from "@/components/orders/DistributionHeading";
+import {
+  DISTRIBUTION_HEADING,
+  type OrderRow,
+  inSections,
+  rowType,
+} from "@/components/orders/sections";
+import { Icon, Text } from "@/components/ui";
+import { space } from "@/lib/design";
+import { useDraft } from "@/stores/draft";
+
+import { DraftLine } from "./DraftLine";
+import type { Pad } from "./pad";
+
+export interface DraftLinesHandle {
+  scrollTo: (line: OrderLine) => void;
+}
+
+interface DraftLinesProps {
+  pad: Pad;
+  /** A line to start at. */
+  startAt?: OrderLine;
+  ref?: Ref<DraftLinesHandle>;
+}
+
+const sameLines = (a: readonly OrderLine[], b: readonly OrderLine[]): boolean =>
+  a.length === b.length && a.every((line, index) => line.id === b[index]?.id);
+
+const indexOf = (rows: readonly OrderRow[], { id }: OrderLine): number =>
+  rows.findIndex((row) => row !== DISTRIBUTION_HEADING && row.id === id);
+
+const NO_ANCHORING = { disabled: true };
+
+/** Redrawn only when a line comes or goes: each row follows its own quantity. */
+export const DraftLines = memo(function DraftLines({
+  pad,
+  startAt,
+  ref,
+}: DraftLinesProps): ReactNode {
+  const list = useRef<FlashListRef<OrderRow>>(null);
+  const known = useRef(pad.store.draft.lines);
+  const lines = useDraft(pad.store, ({ draft }) => {
+    if (!sameLines(known.current, draft.lines)) known.current = draft.lines;
+    return known.current;
+  });
+  const rows = useMemo(() => inSections(lines), [lines]);
+
+  const scrollTo = useCallback(
+    (line: OrderLine, viewPosition = 0.5) =>
+      void list.current?.scrollToIndex({ index: indexOf(rows, line), viewPosition }),
+    [rows],
+  );
+  useImperativeHandle(ref, () => ({ scrollTo }), [scrollTo]);
+
+  const shown = useRef(lines);
+  useEffect(() => {
+    const newest = lines.at(-1);
+    const isNew =
+      newest && lines.length === shown.current.length + 1 && newest.id !== shown.current.at(-1)?.id;
+    shown.current = lines;
+    if (isNew) scrollTo(newest, 1);
+  }, [lines, scrollTo]);
+
+  const renderItem = useCallback<ListRenderItem<OrderRow>>(
+    ({ item }) =>
+      item === DISTRIBUTION_HEADING ? (
+        <LiveDistributionHeading pad={pad} />
+      ) : (
+        <DraftLine pad={pad} productId={item.productId} lineType={item.lineType} />
+      ),
+    [pad],
+  );
+
+  if (rows.length === 0) {
+    return (
+      <View style={styles.empty}>
+        <Icon name="basket-outline" size={32} />
+        <Text tone="secondary" style={styles.centred}>
+          Tap + on a product to start this order.
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <FlashList
+      ref={list}
+      testID="order-lines"
+      data={rows}
+      renderItem={renderItem}
+      getItemType={rowType}
+      initialScrollIndex={startAt && Math.max(0, indexOf(rows, startAt))}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+});
+
+function LiveDistributionHeading({ pad }: { pad: Pad }): ReactNode {
+  return <DistributionHeading lines={useDraft(pad.store, ({ draft }) => draft.lines)} />;
+}
+
+const styles = StyleSheet.create({
+  empty: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+    overflow: "hidden",
+  },
+  centred: { textAlign: "center" },
+});

@@ -1,0 +1,87 @@
+import { type ReactNode, memo } from "react";
+import { View } from "react-native";
+
+import { NO_CHARGE } from "@/components/orders/wording";
+import { ProductPicture } from "@/components/pictures/ProductPicture";
+import { Text, Touchable } from "@/components/ui";
+import { radius, space, themedStyles, usePalette } from "@/lib/design";
+
+import { LastQuantity, OtherLine } from "./CellBadges";
+import { CARD_GAP } from "./layout";
+import { Stepper } from "./Stepper";
+import { type ProductCellProps, useProductLine } from "./use-product-line";
+import { packSize, shortQuantity, withSizeUnbroken } from "./wording";
+
+export const ProductCard = memo(function ProductCard(props: ProductCellProps): ReactNode {
+  const { pad, product, lineType } = props;
+  const styles = useStyles();
+  const palette = usePalette();
+  const cell = useProductLine(props);
+  const { line, terms, tone } = cell;
+  const onSale = lineType === "sale";
+  const each = onSale && terms.caseSize > 1 ? `${pad.money(terms.unitPrice)} each · ` : "";
+  return (
+    <View
+      role="group"
+      aria-label={`${product.name}, ${product.sku}`}
+      style={[styles.card, line && { borderColor: palette[tone].fill }]}
+    >
+      <Touchable aria-label={`Show ${product.name}`} onPress={() => pad.showProduct(product)}>
+        <ProductPicture imageUrl={product.imageUrl} size="thumbnail" style={styles.picture} />
+      </Touchable>
+      {cell.lastQuantity && (
+        <LastQuantity
+          productName={product.name}
+          quantity={cell.lastQuantity}
+          onPress={cell.takeLastQuantity}
+          style={styles.last}
+        />
+      )}
+      {cell.otherLine && (
+        <View style={styles.other}>
+          <OtherLine line={cell.otherLine} />
+        </View>
+      )}
+      <Text variant="strong" numberOfLines={3} style={styles.name}>
+        {withSizeUnbroken(product.name)}
+      </Text>
+      <Text variant="caption" tone="secondary">
+        <Text variant="section" tone={onSale ? "text" : "green"} style={styles.price}>
+          {onSale ? pad.money(terms.casePrice) : NO_CHARGE}
+        </Text>
+        {` ${packSize(terms.caseSize)}\n${each}${product.sku}`}
+      </Text>
+      <Stepper
+        productName={product.name}
+        unit="case"
+        count={cell.quantity.cases}
+        figure={shortQuantity(cell.quantity)}
+        active={line !== undefined}
+        tone={tone}
+        onStep={cell.step("cases")}
+        onType={cell.type("cases")}
+        style={styles.stepper}
+      />
+    </View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    flexGrow: 1,
+    marginHorizontal: CARD_GAP / 2,
+    marginBottom: CARD_GAP,
+    padding: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: palette.card,
+    backgroundColor: palette.card,
+    boxShadow: `0 0 0 1px ${palette.border}`,
+  },
+  picture: { height: 104 },
+  last: { position: "absolute", top: 0, left: 0, maxWidth: "100%", paddingHorizontal: space.md },
+  other: { position: "absolute", top: 84, right: space.md, pointerEvents: "none" },
+  name: { flexGrow: 1, minHeight: 36, marginTop: 6, fontSize: 14, lineHeight: 18 },
+  price: { fontSize: 15, lineHeight: 18 },
+  stepper: { marginTop: 6 },
+}));

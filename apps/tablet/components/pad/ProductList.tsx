@@ -1,0 +1,105 @@
+import type { LineType, Product } from "@sales-crm/domain";
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import {
+  type ComponentProps,
+  type ReactNode,
+  memo,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/ui";
+
+import { CARD_GAP } from "./layout";
+import type { Pad } from "./pad";
+import { ProductCard } from "./ProductCard";
+import { ProductColumns, ProductRow } from "./ProductRow";
+
+interface ProductListProps {
+  pad: Pad;
+  products: readonly Product[];
+  /** Names what is listed. When it changes, the list starts from the top. */
+  listing: string;
+  lineType: LineType;
+  /** Null for the list mode. */
+  columns: number | null;
+  compact: boolean;
+}
+
+const NO_ANCHORING = { disabled: true };
+
+export const ProductList = memo(function ProductList({
+  pad,
+  products,
+  listing,
+  lineType,
+  columns,
+  compact,
+}: ProductListProps): ReactNode {
+  const list = useRef<FlashListRef<Product>>(null);
+  /** The product at the top, which stays there when the mode or the columns change. */
+  const place = useRef(0);
+
+  useLayoutEffect(() => {
+    place.current = 0;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listing]);
+
+  const notePlace = useCallback(() => {
+    const first = list.current?.getFirstVisibleIndex() ?? 0;
+    const inTopRow = place.current >= first && place.current < first + (columns ?? 1);
+    if (!inTopRow) place.current = first;
+  }, [columns]);
+
+  const renderItem = useCallback<ListRenderItem<Product>>(
+    ({ item }) =>
+      columns ? (
+        <ProductCard pad={pad} product={item} lineType={lineType} />
+      ) : (
+        <ProductRow pad={pad} product={item} lineType={lineType} stacked={compact} />
+      ),
+    [pad, lineType, columns, compact],
+  );
+
+  const flashList = (
+    <PlacedList
+      key={`${columns} ${compact}`}
+      ref={list}
+      startAt={Math.min(place.current, products.length - 1)}
+      testID="products"
+      data={products}
+      numColumns={columns ?? 1}
+      renderItem={renderItem}
+      onScroll={notePlace}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={columns ? styles.cards : undefined}
+    />
+  );
+  return columns ? (
+    <View style={styles.grid}>{flashList}</View>
+  ) : (
+    <Card flush style={styles.table}>
+      {!compact && <ProductColumns />}
+      {flashList}
+    </Card>
+  );
+});
+
+/** Reads `startAt` once: FlashList would go back to an initial index that changed under it. */
+function PlacedList({
+  startAt,
+  ...props
+}: ComponentProps<typeof FlashList<Product>> & { startAt: number }): ReactNode {
+  const [initialIndex] = useState(startAt > 0 ? startAt : undefined);
+  return <FlashList {...props} initialScrollIndex={initialIndex} />;
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1, marginHorizontal: -CARD_GAP / 2 },
+  cards: { paddingTop: 1 },
+  table: { flex: 1, borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+});
