@@ -7,12 +7,17 @@ interface Preferences {
   serverAddress: string;
   lastEmail: string;
   padMode: "grid" | "list";
+  diaryOn: boolean;
+  /** The calendar that took the last event. */
+  calendarId: string;
 }
 
 const defaults: Preferences = {
   serverAddress: "",
   lastEmail: "",
   padMode: "grid",
+  diaryOn: false,
+  calendarId: "",
 };
 
 const usePreferences = create(

@@ -34,6 +34,7 @@ export const eventFormSchema = z.object({
     .transform(Number)
     .refine((minutes) => minutes >= 5 && minutes <= 1440, MINUTES_RANGE),
   location: text("Location", LONGEST_LOCATION),
+  calendarId: z.string().min(1, "Choose a calendar"),
 });
 
 const isWordCharacter = (character = ""): boolean => /[\p{L}\p{N}]/u.test(character);

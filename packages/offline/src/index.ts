@@ -27,5 +27,6 @@ export type { PictureCache } from "./pictures/picture-cache";
 export type { PictureFolder } from "./pictures/picture-files";
 export type { ProfileEntry } from "./profiles/profiles";
 export type { Period } from "./reports/counted";
+export type { MonthSales } from "./reports/reports";
 export type { CustomerSurvey } from "./surveys/surveys";
 export type { SyncStatus } from "./sync/sync";

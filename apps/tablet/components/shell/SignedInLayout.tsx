@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { Portal } from "react-native-paper";
 
+import { NextCallPrompt } from "@/components/calls/NextCallPrompt";
 import { useCatalogueAhead } from "@/lib/catalogue";
 import { useSettingsQuery } from "@/lib/engine";
 
@@ -29,6 +30,7 @@ function Screens(): ReactNode {
           <Stack.Screen name="customers/[id]/present" options={{ gestureEnabled: false }} />
         </Stack>
       </BannerFrame>
+      <NextCallPrompt />
     </Portal.Host>
   );
 }

@@ -1,0 +1,1 @@
+export { RecordCallScreen as default } from "@/components/calls/RecordCallScreen";

@@ -1,0 +1,1 @@
+export { CalendarEventScreen as default } from "@/components/calendar/CalendarEventScreen";
