@@ -5,10 +5,9 @@ import type { SqlConnection, SqlValue } from "../src/database/connection";
 /** A tablet's storage: one real SQLite database, which outlives the connections to it. */
 export class Disk {
   private readonly database: sqlite.Database;
+  private readonly prepared = new Map<string, sqlite.Statement>();
   private connection: SqlConnection | null = null;
   private statementsLeft = Infinity;
-  /** Statements run so far, over all connections. */
-  statements = 0;
 
   /** In memory, unless a file is named. */
   constructor(file?: string) {
@@ -21,7 +20,6 @@ export class Disk {
     const run = async <Result>(statement: () => Result): Promise<Result> => {
       if (this.connection === connection && this.statementsLeft-- === 0) this.crash();
       if (this.connection !== connection) throw new Error("The app was killed");
-      this.statements += 1;
       return statement();
     };
     const connection: SqlConnection = {
@@ -59,12 +57,23 @@ export class Disk {
 
   /** Looks at the database behind the engine's back. */
   rows<Row>(sql: string, ...params: SqlValue[]): Row[] {
-    return this.database.all(sql, params) as Row[];
+    const statement = this.prepared.get(sql) ?? this.database.prepare(sql);
+    this.prepared.set(sql, statement);
+    try {
+      return statement.all(params) as Row[];
+    } catch (error) {
+      // A statement that has failed cannot be run again, and finalizing it repeats its error.
+      this.prepared.delete(sql);
+      statement.finalize();
+      throw error;
+    }
   }
 
   /** Frees SQLite's memory, which the garbage collector does not. */
   destroy(): void {
     this.crash();
+    for (const statement of this.prepared.values()) statement.finalize();
+    this.prepared.clear();
     if (this.database.isOpen) this.database.close();
   }
 }

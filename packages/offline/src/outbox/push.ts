@@ -1,7 +1,7 @@
-import { orderSchema } from "@sales-crm/domain";
+import { type Receipt, orderSchema, receiptSchema } from "@sales-crm/domain";
 
 import type { ApiClient } from "../api/api-client";
-import type { Failure, Refusal } from "../api/reply";
+import { type Failure, NOT_OUR_SERVER, type Refusal, type Reply } from "../api/reply";
 import type { LocalDatabase, Reader, Transaction } from "../database/local-database";
 import { IN_LIST, findRecord, putRecords } from "../records/store";
 import {
@@ -38,31 +38,23 @@ export class Push {
       if (!parcel) return null;
       const failure = await this.deliver(parcel);
       if (failure?.outcome === "unauthorised") return failure;
-      // One item that hangs must not hold up the rest, so ask whether the server is there at all.
-      if (failure?.outcome === "unreachable" && (await this.api.health()).outcome !== "ok") {
-        return failure;
-      }
+      // One bad item must not hold up the rest, so ask whether the server is there at all.
+      if (failure && (await this.api.health()).outcome !== "ok") return failure;
       this.onAnswer();
     }
   }
 
-  private async deliver<Kind extends OutboxKind>({
-    item,
-    record,
-  }: Parcel<Kind>): Promise<Failure | null> {
-    const { route, body, receipt } = deliveries[item.kind as Kind];
-    const reply = await this.api.post(
-      route,
-      body?.(record, item.editedFields) ?? record,
-      receipt(record),
-    );
+  /** Returns a failure if the item is still waiting. */
+  private async deliver(parcel: Parcel<OutboxKind>): Promise<Failure | null> {
+    const { item } = parcel;
+    const reply = await post(this.api, parcel);
     switch (reply.outcome) {
       case "ok":
         await this.database.write((tx) => takeReceipt(tx, { item, record: reply.value }));
         return null;
       case "refused":
         await this.database.write((tx) => takeRefusal(tx, item, reply));
-        return reply;
+        return null;
       case "postponed":
       case "unreachable":
         this.postponedIds.push(item.id);
@@ -88,6 +80,19 @@ async function nextParcel(
   return record ? { item, record } : null;
 }
 
+/** Gives the record as it stands once head office has it. */
+async function post<Kind extends OutboxKind>(
+  api: ApiClient,
+  { item, record }: Parcel<Kind>,
+): Promise<Reply<RecordOfKind<Kind>>> {
+  const { route, body, receipt = receiptSchema } = deliveries[item.kind as Kind];
+  const reply = await api.post(route, body?.(record, item.editedFields) ?? record, receipt);
+  if (reply.outcome !== "ok") return reply;
+  const { id, ...news }: Receipt = reply.value;
+  if (id !== ("id" in record ? record.id : item.recordId)) return NOT_OUR_SERVER;
+  return { outcome: "ok", value: { ...record, ...news } };
+}
+
 async function takeReceipt<Kind extends OutboxKind>(
   tx: Transaction,
   { item, record }: Parcel<Kind>,
@@ -100,14 +105,17 @@ async function takeReceipt<Kind extends OutboxKind>(
   tx.touch("outbox");
   if (cleared.length > 0) await putRecords(tx, collectionOf[item.kind as Kind], [record], "tablet");
   else await noteServerCopy(tx, item.id, record);
+  if (item.kind === "customer") await requeueMendedBy(tx, item);
+}
 
-  // A restored server refuses what names a customer that it lost, until the customer is back.
-  if (item.kind === "customer") {
-    await requeueFailed(
-      tx,
-      "customerId = ? AND refusal ->> 'code' = 'unknown_customer'",
-      item.recordId,
-    );
+/** Some refusals only meant that this customer, or this change to it, had not arrived yet. */
+async function requeueMendedBy(
+  tx: Transaction,
+  { recordId, editedFields }: OutboxItem,
+): Promise<void> {
+  await requeueFailed(tx, "customerId = ? AND refusal ->> 'code' = 'unknown_customer'", recordId);
+  if (editedFields?.some((field) => field === "code" || field === "deletedAt")) {
+    await requeueFailed(tx, "refusal ->> 'code' = 'code_in_use'");
   }
 }
 

@@ -7,16 +7,19 @@ import { mergePage } from "./merge";
 import { type PullState, readPullState, writePullState } from "./pull-state";
 import { recoverAndSweep } from "./recover";
 
-/** Called after each page is stored. A failure that it returns ends the pull. */
-type AfterPage = (page: SyncPage, state: PullState) => Promise<Failure | null>;
+export interface StoredPage {
+  page: SyncPage;
+  state: PullState;
+  /** It ended a fresh pull, so work that the server had lost may be in the outbox again. */
+  recovered: boolean;
+}
 
-/** Brings the tablet up to date, a page and a transaction at a time. */
+/** Brings the tablet up to date, a page and a transaction at a time, until `afterPage` fails. */
 export async function pull(
-  context: Context,
+  { database, clock, userId }: Context,
   api: ApiClient,
-  afterPage: AfterPage,
+  afterPage: (stored: StoredPage) => Promise<Failure | null>,
 ): Promise<Failure | null> {
-  const { database, clock } = context;
   const request = async ({ since, page }: PullState): Promise<Reply<SyncPage>> => {
     const reply = await api.pull({ since: since ?? undefined, page: page ?? undefined });
     if (reply.outcome === "ok") clock.setByServer(reply.value.serverTime);
@@ -29,19 +32,15 @@ export async function pull(
     const reply = await pending;
     if (reply.outcome !== "ok") {
       // An updated server may not take an old page token; starting over is always safe.
-      if (reply.outcome === "refused")
-        await database.write((tx) => writePullState(tx, { ...state, page: null }));
+      if (reply.outcome === "refused" && state.page !== null) {
+        const restarted = state.since === null ? afresh(state) : { ...state, page: null };
+        await database.write((tx) => writePullState(tx, restarted));
+      }
       return reply;
     }
     const page = reply.value;
     if (state.epoch !== null && state.epoch !== page.epoch) {
-      state = {
-        ...state,
-        epoch: page.epoch,
-        since: null,
-        page: null,
-        generation: state.generation + 1,
-      };
+      state = { ...afresh(state), epoch: page.epoch };
       await database.write((tx) => writePullState(tx, state));
       pending = request(state);
       continue;
@@ -50,12 +49,25 @@ export async function pull(
     const next = advance(state, page, clock.offset);
     // The next page travels while this one is stored.
     if (next.page !== null) pending = request(next);
-    await storePage(context, page, state, next);
+    const recovers = state.generation > 0 && state.since === null && next.since !== null;
+    await database.write(async (tx) => {
+      await mergePage(tx, page, userId);
+      if (recovers) await recoverAndSweep(tx, userId, page.serverTime);
+      await writePullState(tx, next);
+    });
     state = next;
-    const failure = await afterPage(page, state);
+    const failure = await afterPage({ page, state, recovered: recovers });
     if (failure || state.page === null) return failure;
   }
 }
+
+/** A new generation, so that the end of the pull can tell which rows it did not bring. */
+const afresh = (state: PullState): PullState => ({
+  ...state,
+  since: null,
+  page: null,
+  generation: state.generation + 1,
+});
 
 function advance(state: PullState, page: SyncPage, clockOffset: number): PullState {
   const next = { ...state, epoch: page.epoch, page: page.nextPage, clockOffset };
@@ -66,19 +78,4 @@ function advance(state: PullState, page: SyncPage, clockOffset: number): PullSta
     ...next,
     ready: state.ready || historyCollections.some((name) => page.changes[name].length > 0),
   };
-}
-
-async function storePage(
-  context: Context,
-  page: SyncPage,
-  before: PullState,
-  after: PullState,
-): Promise<void> {
-  const endsFreshPull = before.generation > 0 && before.since === null && after.since !== null;
-  await context.database.write(async (tx) => {
-    await mergePage(tx, page, context.userId);
-    if (endsFreshPull) await recoverAndSweep(tx, context.userId, page.serverTime);
-    await writePullState(tx, after);
-  });
-  if (endsFreshPull) context.requestSync();
 }

@@ -1,6 +1,7 @@
 import { type Instant, collections, historyStart } from "@sales-crm/domain";
 
 import type { Transaction } from "../database/local-database";
+import { requeueFailed } from "../outbox/items";
 import { type OutboxKind, collectionOf, deliveries, outboxKinds } from "../outbox/kinds";
 import { putRecords, selectRecords } from "../records/store";
 import { tables } from "../records/tables";
@@ -22,6 +23,8 @@ export async function recoverAndSweep(
     const { delivered } = deliveries[kind];
     if (delivered) await queueAgain(tx, kind, delivered, [userId, historyStart(now), now]);
   }
+  // These were posted to the restored server before this tablet knew what it had lost.
+  await requeueFailed(tx, "refusal ->> 'code' = 'unknown_customer'");
   const lostOrders = await selectRecords(
     tx,
     "orders",
@@ -52,9 +55,10 @@ async function queueAgain(
   const name = collectionOf[kind];
   const customerId =
     kind === "customer" ? "id" : tables[name].columns?.customerId ? "customerId" : "NULL";
+  // With no edited fields, a customer that the server turns out to have is left as it is.
   await tx.query(
-    `INSERT INTO outbox (kind, recordId, customerId, queuedAt)
-     SELECT '${kind}', id, ${customerId}, ?3 FROM ${name}
+    `INSERT INTO outbox (kind, recordId, customerId, queuedAt, editedFields)
+     SELECT '${kind}', id, ${customerId}, ?3, '[]' FROM ${name}
      WHERE ${NOT_PULLED} AND ${condition} ORDER BY rowid
      ON CONFLICT DO NOTHING`,
     ...params,

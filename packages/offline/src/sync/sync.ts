@@ -6,7 +6,7 @@ import type { Context } from "../context";
 import { messageOf } from "../errors";
 import { Listeners } from "../listeners";
 import { Push } from "../outbox/push";
-import { pull } from "./pull";
+import { type StoredPage, pull } from "./pull";
 import type { PullState } from "./pull-state";
 import { nextRoundDelay } from "./schedule";
 
@@ -104,8 +104,9 @@ export class Sync {
     const push = new Push(this.context.database, this.api, () => {
       if (this.status.connection !== "online") this.update({ connection: "online" });
     });
-    const afterPage = async (page: SyncPage, state: PullState): Promise<Failure | null> => {
+    const afterPage = async ({ page, state, recovered }: StoredPage): Promise<Failure | null> => {
       this.notePage(page, state);
+      this.roundWanted ||= recovered;
       // An order sent during a long pull leaves between two pages.
       return this.roundWanted && state.page !== null ? push.drain() : null;
     };
