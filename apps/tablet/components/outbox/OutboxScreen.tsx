@@ -1,12 +1,12 @@
 import { formatCount } from "@sales-crm/domain";
 import { FlashList } from "@shopify/flash-list";
-import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button, EmptyState, Header, Screen, Skeleton, Text } from "@/components/ui";
 import { space } from "@/lib/design";
-import { useEngine, useLocalQuery, useOutboxCounts } from "@/lib/engine";
+import { useEngine, useOutboxCounts } from "@/lib/engine";
+import { useScreenQuery } from "@/lib/screen-query";
 import { useNow } from "@/lib/time-ago";
 import { toast, toastError } from "@/stores/prompts";
 
@@ -18,14 +18,10 @@ import { WaitingItem } from "./WaitingItem";
 export function OutboxScreen(): ReactNode {
   const { waiting, failed } = useOutboxCounts();
   const now = useNow();
-  // The tab stays mounted under the order pad, where every tap changes a draft.
-  const { data: rows } = useLocalQuery(
+  const rows = useScreenQuery(
     ["outbox", "rows"],
     ["outbox", "drafts", "customers"],
     readOutboxRows,
-    {
-      enabled: useIsFocused(),
-    },
   );
   const summary = [
     waiting > 0 && `${formatCount(waiting)} waiting`,

@@ -1,8 +1,8 @@
-import { type Instant, countOf, localDayStart, orderReference } from "@sales-crm/domain";
+import { type Instant, countOf, orderReference } from "@sales-crm/domain";
 import type { OutboxEntry, OutboxKind } from "@sales-crm/offline";
-import { format } from "date-fns/format";
 
 import type { IconName } from "@/components/ui";
+import { formatDay } from "@/lib/dates";
 import { timeAgo } from "@/lib/time-ago";
 
 export const KINDS: Record<OutboxKind, { noun: string; icon: IconName }> = {
@@ -15,7 +15,7 @@ export const KINDS: Record<OutboxKind, { noun: string; icon: IconName }> = {
 };
 
 export function titleOf({ kind, recordId, customerName }: OutboxEntry): string {
-  if (kind === "journey") return format(localDayStart(recordId), "EEEE d MMMM");
+  if (kind === "journey") return formatDay(recordId, "EEEE d MMMM");
   return customerName ?? "A customer no longer on this tablet";
 }
 

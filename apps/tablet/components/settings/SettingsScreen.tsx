@@ -3,6 +3,7 @@ import Constants from "expo-constants";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { CalendarConnection } from "@/components/calendar/CalendarConnection";
 import { Button, Card, Header, IconTile, Pill, Row, Screen, Text } from "@/components/ui";
 import { useOutboxCounts, useSettings, useUser, useWorkspace } from "@/lib/engine";
 import { confirm, toastError } from "@/stores/prompts";
@@ -43,6 +44,11 @@ export function SettingsScreen(): ReactNode {
         />
       </Card>
       <SyncCard />
+      {io69CalendarEnabled && (
+        <Card flush>
+          <CalendarConnection />
+        </Card>
+      )}
       <Card flush title="Set by head office">
         <Row
           title="Calendar features (IO69)"

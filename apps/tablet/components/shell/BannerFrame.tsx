@@ -47,6 +47,7 @@ export function BannerFrame({ children }: { children: ReactNode }): ReactNode {
       {banner && (
         <View
           role="status"
+          testID="banner"
           aria-live="polite"
           style={{ paddingTop: top, backgroundColor: palette[banner.tone].tint }}
         >
