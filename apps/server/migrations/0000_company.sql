@@ -29,7 +29,7 @@ CREATE TABLE "sessions" (
 );
 --> statement-breakpoint
 CREATE TABLE "settings" (
-	"epoch" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"io69_calendar_enabled" boolean NOT NULL,
 	"io83_next_call_prompt" boolean NOT NULL,
 	"hq_email" text NOT NULL,
@@ -84,6 +84,7 @@ CREATE TABLE "customers" (
 	"next_call_date" date,
 	"search_text" text NOT NULL,
 	"deleted_at" timestamp(3) with time zone,
+	"hidden" boolean DEFAULT false NOT NULL,
 	"updated_at" timestamp(3) with time zone NOT NULL,
 	"changed_at" timestamp(3) with time zone NOT NULL
 );
@@ -125,6 +126,7 @@ CREATE TABLE "profile_questions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"text" text NOT NULL,
 	"answers" jsonb NOT NULL,
+	"past_answers" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"order" integer DEFAULT 0 NOT NULL,
 	"deleted_at" timestamp(3) with time zone,
 	"changed_at" timestamp(3) with time zone NOT NULL
@@ -146,8 +148,26 @@ CREATE TABLE "surveys" (
 	"active_from" date NOT NULL,
 	"active_to" date NOT NULL,
 	"questions" jsonb NOT NULL,
+	"past_questions" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"deleted_at" timestamp(3) with time zone,
 	"changed_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "import_batches" (
+	"position" bigserial PRIMARY KEY NOT NULL,
+	"import_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"changed_fields" jsonb NOT NULL,
+	"rows" text NOT NULL,
+	"decided" boolean DEFAULT false NOT NULL,
+	"queued_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sales_summaries" (
+	"key" text PRIMARY KEY NOT NULL,
+	"fingerprint" text NOT NULL,
+	"sales" text NOT NULL,
+	"made_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "order_counts" (

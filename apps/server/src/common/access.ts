@@ -2,7 +2,7 @@ import { SetMetadata, applyDecorators, createParamDecorator } from "@nestjs/comm
 import { ApiSecurity } from "@nestjs/swagger";
 import type { Request } from "express";
 
-import type { users } from "../db/schema";
+import type { sessions, users } from "../db/schema";
 
 export const ACCESS = "access";
 export type Access = "public" | "admin";
@@ -24,7 +24,8 @@ export type Caller = Pick<
   | "territoryId"
   | "pastTerritoryIds"
   | "territoryMoves"
-> & { tokenHash: string };
+> &
+  Pick<typeof sessions.$inferSelect, "tokenHash" | "client">;
 
 export interface CallerRequest extends Request {
   caller: Caller;

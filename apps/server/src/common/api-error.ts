@@ -20,3 +20,7 @@ export function found<Row>(rows: readonly Row[], thing: string): Row {
   if (rows[0] === undefined) throw new ApiError(404, "not_found", `There is no such ${thing}`);
   return rows[0];
 }
+
+/** For a request that is well formed, but does not fit what is stored. */
+export const unacceptable = (message: string): ApiError =>
+  new ApiError(422, "invalid_request", message);

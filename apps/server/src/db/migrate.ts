@@ -6,7 +6,7 @@ import { readMigrationFiles } from "drizzle-orm/migrator";
 
 import { CommandError } from "../common/command-error";
 import type { Orm } from "./driver";
-import { queryRows } from "./sql";
+import { lockKey, queryRows } from "./sql";
 
 /** Beside the built command, or at the top of this workspace. */
 const migrationsFolder = ["migrations", "../../migrations"]
@@ -23,7 +23,7 @@ export const SCHEMA_VERSION = migrations.length;
  * the version of an older backup.
  */
 export async function migrate(tx: Orm, version = SCHEMA_VERSION): Promise<void> {
-  await tx.execute("select pg_advisory_xact_lock(hashtext('sales-crm schema'))");
+  await lockKey(tx, "schema");
   await tx.execute("create table if not exists migrations (version integer primary key)");
   const { length: applied } = await queryRows(tx, sql`select version from migrations`);
   if (applied > SCHEMA_VERSION) {

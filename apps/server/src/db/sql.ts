@@ -18,6 +18,10 @@ export const isAnyOf = (column: SQLWrapper, ids: readonly string[]): SQL =>
 export const matchesSearch = (column: SQLWrapper, search = ""): SQL | undefined =>
   and(...searchWords(search).map((word) => sql`strpos(${column}, ${word}) > 0`));
 
+/** The same for a short table that has no such column. Accents count. */
+export const containsSearch = (column: SQLWrapper, search = ""): SQL | undefined =>
+  and(...search.split(/\s+/).map((word) => sql`strpos(lower(${column}), lower(${word})) > 0`));
+
 /**
  * An insert of any number of rows as one JSON parameter, several times faster than a parameter for
  * each value. Every row must have the same keys as the first; keys that are no column are ignored.
@@ -31,4 +35,9 @@ export function bulkInsert<Table extends PgTable>(
   const fields = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(", ");
   return sql`insert into ${table} (${sql.raw(names)})
     select * from json_to_recordset(${JSON.stringify(rows)}::text::json) as given(${sql.raw(fields)})`;
+}
+
+/** Makes transactions with the same key take turns, also where there is no row yet to lock. */
+export async function lockKey(tx: Orm, key: string): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
 }

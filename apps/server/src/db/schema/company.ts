@@ -6,8 +6,8 @@ import { instant, synced } from "./columns";
 
 /** One row. */
 export const settings = pgTable("settings", {
-  /** Names this life of the company's data. Every restore makes a new one. */
-  epoch: uuid().primaryKey().defaultRandom(),
+  /** Names this life of the company's data: every restore makes a new one, and so a new epoch. */
+  id: uuid().primaryKey().defaultRandom(),
   io69CalendarEnabled: boolean().notNull(),
   io83NextCallPrompt: boolean().notNull(),
   hqEmail: text().notNull(),

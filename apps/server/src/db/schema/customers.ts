@@ -1,4 +1,4 @@
-import { date, index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { instant, synced } from "./columns";
 import { territories } from "./company";
@@ -25,6 +25,8 @@ export const customers = pgTable(
     nextCallDate: date(),
     searchText: text().notNull(),
     deletedAt: instant(),
+    /** Deleted, but with orders: tablets keep it for its history. */
+    hidden: boolean().notNull().default(false),
     /** When a person last edited it, which decides between two edits. */
     updatedAt: instant().notNull(),
     ...synced,

@@ -56,6 +56,8 @@ export const profileQuestions = pgTable("profile_questions", {
   id: uuid().primaryKey().defaultRandom(),
   text: text().notNull(),
   answers: jsonb().$type<string[]>().notNull(),
+  /** No longer offered, but a tablet that was offline may still send one. */
+  pastAnswers: jsonb().$type<string[]>().notNull().default([]),
   order: integer().notNull().default(0),
   deletedAt: instant(),
   ...synced,
@@ -85,6 +87,8 @@ export const surveys = pgTable("surveys", {
   activeFrom: date().notNull(),
   activeTo: date().notNull(),
   questions: jsonb().$type<SurveyQuestion[]>().notNull(),
+  /** Each earlier version of the questions, which a tablet that was offline may still answer. */
+  pastQuestions: jsonb().$type<SurveyQuestion[][]>().notNull().default([]),
   deletedAt: instant(),
   ...synced,
 });

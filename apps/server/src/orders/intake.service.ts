@@ -1,0 +1,151 @@
+import { Injectable } from "@nestjs/common";
+import {
+  type Instant,
+  type Order,
+  type OrderReceipt,
+  type OrderUpload,
+  orderContent,
+  orderReference,
+  orderSchema,
+} from "@sales-crm/domain";
+import { sql } from "drizzle-orm";
+import { z } from "zod";
+
+import type { Caller } from "../common/access";
+import { ApiError } from "../common/api-error";
+import { keepAsHidden, recordVisits } from "../customers/visits";
+import { Database, type Orm } from "../db/database";
+import { customers, orderLines, orders, products } from "../db/schema";
+import { bulkInsert, isAnyOf } from "../db/sql";
+import { notAfter } from "../sync/stamps";
+import { Batcher } from "./batcher";
+import { type Catalogue, judgeOrder } from "./judge-order";
+import { withLines } from "./order-lines";
+
+interface Delivery {
+  caller: Caller;
+  order: OrderUpload;
+}
+
+export interface Outcome {
+  receipt: OrderReceipt;
+  isReplay: boolean;
+}
+
+type NewOrder = Order & typeof orders.$inferInsert;
+
+const LARGEST_BATCH = 32;
+
+/** Orders that arrive together share a transaction, and so a wait for the disk. */
+@Injectable()
+export class IntakeService {
+  private readonly batcher;
+
+  constructor(database: Database) {
+    this.batcher = new Batcher<Delivery, Outcome>(
+      (deliveries) => database.write((tx, stamp) => takeIn(tx, stamp, deliveries)),
+      LARGEST_BATCH,
+    );
+  }
+
+  receive(caller: Caller, order: OrderUpload): Promise<Outcome> {
+    return this.batcher.add({ caller, order });
+  }
+}
+
+async function takeIn(
+  tx: Orm,
+  stamp: Instant,
+  deliveries: Delivery[],
+): Promise<(Outcome | Error)[]> {
+  const uploads = deliveries.map(({ order }) => order);
+  // First: a second server that has the same order waits here, and then finds it stored.
+  const shops = await lockCustomers(tx, uploads);
+  const known = await storedOrders(tx, uploads);
+  const catalogue = await listedProducts(tx, uploads);
+  const fresh: NewOrder[] = [];
+
+  const outcomes = deliveries.map(({ caller, order }) => {
+    const stored = known.get(order.id);
+    if (stored) return replay(stored, caller, order);
+
+    const verdict = judgeOrder(order, caller, shops.get(order.customerId), catalogue);
+    if (verdict instanceof Error) return verdict;
+    const received: NewOrder = {
+      ...order,
+      ...verdict,
+      userId: caller.id,
+      status: "sent",
+      createdAt: notAfter(stamp, order.createdAt),
+      queuedAt: notAfter(stamp, order.queuedAt),
+      sentAt: stamp,
+      lineCount: order.lines.length,
+      changedAt: stamp,
+    };
+    known.set(order.id, received);
+    fresh.push(received);
+    return { receipt: received, isReplay: false };
+  });
+
+  if (fresh.length > 0) await store(tx, stamp, fresh);
+  for (const { customerId } of fresh) {
+    const shop = shops.get(customerId)!;
+    if (shop.deletedAt && !shop.hidden) await keepAsHidden(tx, stamp, shop);
+  }
+  return outcomes;
+}
+
+function replay(stored: Order, caller: Caller, order: OrderUpload): Outcome | ApiError {
+  const isOwn = stored.userId === caller.id;
+  if (isOwn && orderContent(stored) === orderContent(order))
+    return { receipt: stored, isReplay: true };
+  return new ApiError(
+    409,
+    "id_conflict",
+    `Head office already has a different order ${orderReference(order.id)}`,
+    isOwn ? { order: z.encode(orderSchema, stored) } : undefined,
+  );
+}
+
+const byId = <Row extends { id: string }>(rows: Row[]) => new Map(rows.map((row) => [row.id, row]));
+
+async function lockCustomers(tx: Orm, uploads: OrderUpload[]) {
+  const { id, code, territoryId, pastTerritoryIds, deletedAt, hidden } = customers;
+  const ids = uploads.map((order) => order.customerId);
+  return byId(
+    await tx
+      .select({ id, code, territoryId, pastTerritoryIds, deletedAt, hidden })
+      .from(customers)
+      .where(isAnyOf(id, ids))
+      .orderBy(id)
+      .for("no key update"),
+  );
+}
+
+async function storedOrders(tx: Orm, uploads: OrderUpload[]): Promise<Map<string, Order>> {
+  const ids = uploads.map((order) => order.id);
+  return byId(await withLines(tx, await tx.select().from(orders).where(isAnyOf(orders.id, ids))));
+}
+
+async function listedProducts(tx: Orm, uploads: OrderUpload[]): Promise<Catalogue> {
+  const { id, sku, name, caseSize, casePrice, unitPrice } = products;
+  const onSale = sql<boolean>`${products.active} and ${products.deletedAt} is null`;
+  const ids = new Set(uploads.flatMap((order) => order.lines.map((line) => line.productId)));
+  return byId(
+    await tx
+      .select({ id, sku, name, caseSize, casePrice, unitPrice, onSale })
+      .from(products)
+      .where(isAnyOf(id, [...ids])),
+  );
+}
+
+async function store(tx: Orm, stamp: Instant, fresh: NewOrder[]): Promise<void> {
+  const headers = fresh.map(({ lines, ...header }) => header);
+  const lines = fresh.flatMap((order) =>
+    order.lines.map((line, position) => ({ ...line, orderId: order.id, position })),
+  );
+  const visits = fresh.map(({ customerId, queuedAt }) => ({ customerId, at: queuedAt }));
+  await tx.execute(bulkInsert(orders, headers));
+  await tx.execute(bulkInsert(orderLines, lines));
+  await recordVisits(tx, stamp, visits);
+}

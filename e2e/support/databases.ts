@@ -1,0 +1,39 @@
+import { randomUUID } from "node:crypto";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import pg from "pg";
+
+export type DatabaseKind = "embedded" | "postgres";
+
+const serverUrl = process.env.TEST_DATABASE_URL;
+
+/** PostgreSQL joins in when `TEST_DATABASE_URL` names a server on which we may create databases. */
+export const databaseKinds: DatabaseKind[] = serverUrl ? ["embedded", "postgres"] : ["embedded"];
+
+/** Where a company's data lies, as the settings that name it. */
+export interface Storage {
+  DATA_DIR: string;
+  DATABASE_URL?: string;
+}
+
+export async function runSql<Row extends object>(url: string, statement: string): Promise<Row[]> {
+  const client = new pg.Client(url);
+  await client.connect();
+  return (await client.query<Row>(statement).finally(() => client.end())).rows;
+}
+
+export async function createStorage(kind: DatabaseKind): Promise<Storage> {
+  const DATA_DIR = await mkdtemp(join(tmpdir(), "sales-crm-"));
+  if (kind === "embedded") return { DATA_DIR };
+  const name = `sales_crm_${randomUUID().replaceAll("-", "")}`;
+  await runSql(serverUrl!, `create database ${name}`);
+  return { DATA_DIR, DATABASE_URL: Object.assign(new URL(serverUrl!), { pathname: name }).href };
+}
+
+export async function removeStorage({ DATA_DIR, DATABASE_URL }: Storage): Promise<void> {
+  await rm(DATA_DIR, { recursive: true, force: true });
+  if (!DATABASE_URL) return;
+  await runSql(serverUrl!, `drop database if exists ${new URL(DATABASE_URL).pathname.slice(1)}`);
+}
