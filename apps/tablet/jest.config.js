@@ -3,7 +3,6 @@ const TRANSPILED = [
   "@?react-native",
   "@?expo",
   "@shopify/flash-list",
-  "@date-fns",
   "color",
   "gifted-charts-core",
   "standard-navigation",

@@ -1,4 +1,3 @@
-import { TZDate } from "@date-fns/tz";
 import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { lightFormat } from "date-fns/lightFormat";
@@ -17,13 +16,43 @@ export const localDay = (date: Date): Day => lightFormat(date, "yyyy-MM-dd");
 /** The day's first moment on this device's own calendar. */
 export const localDayStart = (day: Day): Date => new Date(`${day}T00:00:00`);
 
+const DAY_MS = 86_400_000;
+
+const zoneClocks = new Map<string, Intl.DateTimeFormat>();
+
+/**
+ * What a clock in the zone shows, read as if it were UTC. It asks `Intl` for plain figures only:
+ * time zone libraries ask it for offsets, which Hermes gives reliably only with large polyfills.
+ */
+function wallTime(time: number, timeZone: string): number {
+  const clock =
+    zoneClocks.get(timeZone) ??
+    new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      hour12: false,
+      year: "numeric",
+      month: "numeric",
+      day: "numeric",
+      hour: "numeric",
+      minute: "numeric",
+      second: "numeric",
+    });
+  zoneClocks.set(timeZone, clock);
+  const [month, day, year, hour, minute, second] = clock.format(time).match(/\d+/g)!.map(Number);
+  // Some engines call midnight 24:00.
+  return Date.UTC(year!, month! - 1, day, hour! % 24, minute, second);
+}
+
 export const dayInZone = (instant: Instant, timeZone: string): Day =>
-  localDay(new TZDate(Date.parse(instant), timeZone));
+  new Date(wallTime(Date.parse(instant), timeZone)).toISOString().slice(0, 10);
 
 export function dayStartInZone(day: Day, timeZone: string): Instant {
-  const date = localDayStart(day);
-  const start = new TZDate(date.getFullYear(), date.getMonth(), date.getDate(), timeZone);
-  return new Date(start.getTime()).toISOString();
+  const midnight = Date.parse(`${day}T00:00:00Z`);
+  // The clocks may change about then, so the offsets before and after are both tried.
+  const starts = [midnight - DAY_MS, midnight + DAY_MS]
+    .map((time) => midnight - (wallTime(time, timeZone) - time))
+    .filter((start) => wallTime(start, timeZone) >= midnight);
+  return new Date(Math.min(...starts)).toISOString();
 }
 
 export const shiftDay = (day: Day, days: number): Day =>
