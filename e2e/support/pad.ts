@@ -12,9 +12,9 @@ export interface LineEntry {
 export const button = (scope: Page | Locator, name: string): Locator =>
   scope.getByRole("button", { name, exact: true });
 
-/** A chip, or a segment such as "Distribution" or "List". */
+/** A chip, whatever its count, or a segment such as "Distribution" or "List". */
 export const choice = (page: Page, name: string): Locator =>
-  page.getByRole("radio", { name, exact: true });
+  page.getByRole("radio", { name: new RegExp(`^${name}( \\d+)?$`) });
 
 export const productSearch = (page: Page): Locator =>
   page.getByRole("textbox", { name: "Search products" });

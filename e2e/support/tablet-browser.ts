@@ -17,7 +17,7 @@ export class Tablet {
   /** Both are replaced by `restart` and `kill`. */
   context!: BrowserContext;
   page!: Page;
-  /** What the app threw and nothing caught. */
+  /** What the app threw and did not handle. */
   readonly pageErrors: Error[] = [];
   private offline = false;
 
@@ -135,6 +135,10 @@ export class Tablet {
       offline: this.offline,
     });
     this.context.on("weberror", (event) => this.pageErrors.push(event.error()));
+    // React only logs what an error boundary has caught.
+    this.context.on("console", (message) => {
+      if (/^\w*Error: /.test(message.text())) this.pageErrors.push(new Error(message.text()));
+    });
     this.page = this.context.pages()[0] ?? (await this.context.newPage());
     await this.visit(route);
   }

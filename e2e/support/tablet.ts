@@ -12,7 +12,7 @@ interface Fixtures {
   /** Each test has its own, since products and settings belong to the whole company. */
   server: Server;
   company: Company;
-  /** At Sign-in. The test fails if the app throws anything that it does not catch. */
+  /** At Sign-in. The test fails if the app throws anything that it does not handle. */
   tablet: Tablet;
 }
 

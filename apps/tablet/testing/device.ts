@@ -17,6 +17,7 @@ class Device {
         execAsync: connection.exec,
         closeAsync: connection.close,
         prepareAsync: async (sql: string) => ({
+          finalizeAsync: async () => {},
           executeAsync: async (params: (string | number | null)[]) => {
             const rows = await connection.query(sql, params);
             return { getAllAsync: async () => rows };

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button, Notice, Text } from "@/components/ui";
-import { space } from "@/lib/design";
+import { space, useIsNarrow } from "@/lib/design";
 import { useEngine, useSettings } from "@/lib/engine";
 import { confirm, toastError } from "@/stores/prompts";
 
@@ -23,6 +23,7 @@ interface FailedItemProps {
 export function FailedItem({ entry, dependants, now }: FailedItemProps): ReactNode {
   const { outbox, drafts } = useEngine();
   const { hqEmail } = useSettings();
+  const narrow = useIsNarrow();
   const isOrder = entry.kind === "order";
   // Head office has an order with this id already. That one stands, and nothing here can change it.
   const superseded = entry.refusal?.code === "id_conflict";
@@ -61,7 +62,8 @@ export function FailedItem({ entry, dependants, now }: FailedItemProps): ReactNo
       )}
       {dependants > 0 && (
         <Text variant="caption" tone="secondary">
-          Kept safe until this is settled: {countOf(dependants, "item")} for this customer.
+          {countOf(dependants, "item is", "items are")} kept safe for this customer until this is
+          settled.
         </Text>
       )}
       <View style={styles.actions}>
@@ -87,6 +89,8 @@ export function FailedItem({ entry, dependants, now }: FailedItemProps): ReactNo
           <Button
             variant="plain"
             tone="red"
+            icon="trash-outline"
+            iconOnly={narrow}
             label="Discard"
             style={styles.discard}
             onPress={() => discard().catch(toastError)}

@@ -25,6 +25,11 @@ export function OutboxCard(props: OutboxCardProps): ReactNode {
   const money = useMoney();
   const narrow = useIsNarrow();
   const buttons = actions && <View style={styles.actions}>{actions}</View>;
+  const note = remark && (
+    <Text variant="caption" tone={status === "queued" ? "amber" : "red"}>
+      {remark}
+    </Text>
+  );
   return (
     <Card role="group" aria-label={`${title}, ${details}`} style={styles.card}>
       <View style={styles.top}>
@@ -34,11 +39,7 @@ export function OutboxCard(props: OutboxCardProps): ReactNode {
           <Text variant="caption" tone="secondary">
             {details}
           </Text>
-          {remark && (
-            <Text variant="caption" tone={status === "queued" ? "amber" : "red"}>
-              {remark}
-            </Text>
-          )}
+          {!narrow && note}
         </View>
         <View style={styles.figures}>
           {total !== null && <Text variant="section">{money(total)}</Text>}
@@ -46,6 +47,7 @@ export function OutboxCard(props: OutboxCardProps): ReactNode {
         </View>
         {!narrow && buttons}
       </View>
+      {narrow && note}
       {narrow && buttons}
       {children}
     </Card>
@@ -57,5 +59,5 @@ const styles = StyleSheet.create({
   top: { flexDirection: "row", alignItems: "center", gap: space.md },
   words: { flex: 1, gap: 2 },
   figures: { alignItems: "flex-end", gap: space.xs },
-  actions: { flexDirection: "row", justifyContent: "flex-end", gap: space.xs },
+  actions: { minWidth: 180, flexDirection: "row", justifyContent: "flex-end", gap: space.xs },
 });

@@ -37,6 +37,6 @@ export const detailsOf = (entry: OutboxEntry, now: Instant): string =>
 /** Why an item that has not failed is still here. */
 export function reasonForWaiting(entry: OutboxEntry, offline: boolean): string {
   if (entry.heldBack) return "Goes as soon as head office has this new customer.";
-  if (entry.lastError) return `${entry.lastError} It is tried again by itself.`;
+  if (entry.lastError) return `${entry.lastError} The tablet keeps trying.`;
   return offline ? "Goes by itself when there is a connection." : "On its way.";
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName, Text, Touchable } from "@/components/ui";
-import { TOUCH_TARGET, type Tone, space, usePalette } from "@/lib/design";
+import { type Tone, space, usePalette } from "@/lib/design";
 import { useOutboxCounts, useSyncStatus } from "@/lib/engine";
 
 import { InsetsTaken } from "./InsetsTaken";
@@ -29,7 +29,7 @@ function useBanner(): Banner | null {
       : { tone: "amber", icon: "cloud-offline-outline", text };
   }
   if (failed > 0) {
-    return { tone: "red", icon: "alert-circle-outline", text: `${itemsFailed} – open the Outbox` };
+    return { tone: "red", icon: "alert-circle-outline", text: `${itemsFailed} – see the Outbox` };
   }
   if (lastError && waiting > 0) {
     return { tone: "amber", icon: "time-outline", text: `Sending is delayed – ${itemsWaiting}` };
@@ -49,14 +49,16 @@ export function BannerFrame({ children }: { children: ReactNode }): ReactNode {
           role="status"
           testID="banner"
           aria-live="polite"
-          style={{ paddingTop: top, backgroundColor: palette[banner.tone].tint }}
+          style={{ backgroundColor: palette.card }}
         >
           <Touchable
             role="link"
             aria-label={banner.text}
-            hitSlop={{ top: TOUCH_TARGET - HEIGHT }}
             onPress={openOutbox}
-            style={styles.banner}
+            style={[
+              styles.banner,
+              { paddingTop: top + space.sm, backgroundColor: palette[banner.tone].tint },
+            ]}
           >
             <Icon name={banner.icon} size={17} color={palette[banner.tone].text} />
             <Text variant="label" tone={banner.tone} style={styles.text}>
@@ -75,11 +77,9 @@ function openOutbox(): void {
   else router.navigate("/outbox");
 }
 
-const HEIGHT = 32;
-
 const styles = StyleSheet.create({
   banner: {
-    minHeight: HEIGHT,
+    paddingBottom: space.sm,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

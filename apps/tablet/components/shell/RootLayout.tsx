@@ -11,6 +11,7 @@ import { PromptHost } from "@/components/ui/PromptHost";
 import { ThemeProvider } from "@/components/ui/ThemeProvider";
 import { darkPalette, lightPalette } from "@/lib/design";
 import { fontFiles } from "@/lib/design/fonts";
+import { startAfresh } from "@/lib/device/instance";
 import { keepAppForOfflineStart } from "@/lib/device/offline-start";
 import { startSession, useSession } from "@/stores/session";
 
@@ -73,7 +74,7 @@ function Routes(): ReactNode {
           tone="red"
           title="Sales CRM could not open its data"
           message={session.reason}
-          action={<Button label="Try again" onPress={startSession} />}
+          action={<Button label="Try again" onPress={() => startAfresh(startSession)} />}
         />
       </Screen>
     );

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Portal } from "react-native-paper";
 
 import { NextCallPrompt } from "@/components/calls/NextCallPrompt";
+import { BehindDialogs } from "@/components/ui/Dialog";
 import { useCatalogueAhead } from "@/lib/catalogue";
 import { useSettingsQuery } from "@/lib/engine";
 
@@ -23,13 +24,15 @@ function Screens(): ReactNode {
   return (
     // Sheets are drawn here, where they can reach the engine.
     <Portal.Host>
-      <BannerFrame>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="(tabs)" />
-          {/* A swipe there turns the slide. */}
-          <Stack.Screen name="customers/[id]/present" options={{ gestureEnabled: false }} />
-        </Stack>
-      </BannerFrame>
+      <BehindDialogs>
+        <BannerFrame>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+            {/* A swipe there turns the slide. */}
+            <Stack.Screen name="customers/[id]/present" options={{ gestureEnabled: false }} />
+          </Stack>
+        </BannerFrame>
+      </BehindDialogs>
       <NextCallPrompt />
     </Portal.Host>
   );

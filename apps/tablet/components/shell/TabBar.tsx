@@ -45,48 +45,47 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           const badged = tab.route === "outbox" && unsent > 0;
           const tone = active ? "blue" : "neutral";
           return (
-            <Touchable
-              key={tab.route}
-              role="tab"
-              aria-label={tab.label}
-              aria-selected={active}
-              accessibilityHint={badged ? `${countOf(unsent, "item")} not sent` : undefined}
-              onPress={() => navigation.navigate(tab.route)}
-              style={[styles.tab, stacked && styles.stacked, active && styles.active]}
-            >
-              <Icon
-                name={active ? tab.icon : `${tab.icon}-outline`}
-                size={22}
-                color={palette[tone].text}
-              />
-              <Text
-                variant="label"
-                tone={tone}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-                style={stacked ? styles.smallLabel : styles.label}
+            <View key={tab.route} style={styles.slot}>
+              <Touchable
+                role="tab"
+                aria-label={tab.label}
+                aria-selected={active}
+                accessibilityHint={badged ? `${countOf(unsent, "item")} not sent` : undefined}
+                onPress={() => navigation.navigate(tab.route)}
+                style={[styles.tab, stacked && styles.stacked, active && styles.active]}
               >
-                {stacked && "short" in tab ? tab.short : tab.label}
-              </Text>
-              {badged && (
-                <View
-                  testID="outbox-badge"
-                  style={[styles.badge, stacked && styles.cornerBadge, failed > 0 && styles.failed]}
+                <Icon
+                  name={active ? tab.icon : `${tab.icon}-outline`}
+                  size={22}
+                  color={palette[tone].text}
+                />
+                <Text
+                  variant="label"
+                  tone={tone}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.3}
+                  style={stacked ? styles.smallLabel : styles.label}
                 >
-                  <Text
-                    variant="label"
-                    tone="onSolid"
-                    maxFontSizeMultiplier={1.3}
-                    style={styles.count}
-                  >
-                    {unsent > 999 ? "999+" : unsent}
-                  </Text>
-                </View>
-              )}
-            </Touchable>
+                  {stacked && "short" in tab ? tab.short : tab.label}
+                </Text>
+              </Touchable>
+              {badged && <Badge count={unsent} alarming={failed > 0} />}
+            </View>
           );
         })}
       </View>
+    </View>
+  );
+}
+
+/** Beside the tab rather than in it, so that the tab's name stays what its label says. */
+function Badge({ count, alarming }: { count: number; alarming: boolean }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden testID="outbox-badge" style={[styles.badge, alarming && styles.failed]}>
+      <Text variant="label" tone="onSolid" maxFontSizeMultiplier={1.3} style={styles.count}>
+        {count > 999 ? "999+" : count}
+      </Text>
     </View>
   );
 }
@@ -104,9 +103,8 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: palette.raisedShadow,
   },
+  slot: { flexGrow: 1, flexShrink: 1 },
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
     minHeight: 48,
     flexDirection: "row",
     alignItems: "center",
@@ -119,13 +117,16 @@ const useStyles = themedStyles((palette) => ({
   label: { fontSize: 14 },
   smallLabel: { fontSize: 11 },
   badge: {
+    position: "absolute",
+    top: -2,
+    right: "8%",
+    pointerEvents: "none",
     minWidth: 20,
     alignItems: "center",
     paddingHorizontal: 6,
     borderRadius: radius.round,
     backgroundColor: palette.amber.solid,
   },
-  cornerBadge: { position: "absolute", top: -2, left: "56%" },
   failed: { backgroundColor: palette.red.solid },
   count: { fontSize: 12, lineHeight: 20 },
 }));

@@ -8,7 +8,6 @@ import { Touchable } from "./Touchable";
 
 interface ChipProps {
   label: string;
-  /** Shown after the label, and no part of the chip's name. */
   count?: number;
   selected: boolean;
   onPress: () => void;
@@ -17,17 +16,18 @@ interface ChipProps {
 /** One choice among several; put them in a view with the role "radiogroup". */
 export function Chip({ label, count, selected, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
+  const text = count === undefined ? label : `${label} ${count}`;
   return (
     <Touchable
       role="radio"
-      aria-label={label}
+      aria-label={text}
       aria-checked={selected}
       onPress={onPress}
       style={styles.target}
     >
       <View style={[styles.chip, selected && styles.selected]}>
         <Text variant="label" tone={selected ? "blue" : "text"}>
-          {count === undefined ? label : `${label} ${count}`}
+          {text}
         </Text>
       </View>
     </Touchable>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radius, space, themedStyles, useIsNarrow } from "@/lib/design";
 
+import { Dialog } from "./Dialog";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -48,9 +49,8 @@ export function Sheet({
         style={atBottom ? styles.bottomPlace : styles.centrePlace}
         contentContainerStyle={[styles.frame, fill && styles.fill, { maxWidth }]}
       >
-        <View
-          role="dialog"
-          aria-modal
+        <Dialog
+          onClose={onClose}
           aria-label={title}
           style={[
             styles.sheet,
@@ -79,7 +79,7 @@ export function Sheet({
             </ScrollView>
           )}
           {footer && <View style={styles.body}>{footer}</View>}
-        </View>
+        </Dialog>
       </Modal>
     </Portal>
   );

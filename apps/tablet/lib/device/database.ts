@@ -14,7 +14,14 @@ export async function openUserDatabase(userId: string): Promise<SqlConnection> {
     async query<Row>(sql: string, params: SqlValue[]) {
       const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
       statements.set(sql, statement);
-      return (await statement.executeAsync<Row>(params)).getAllAsync();
+      try {
+        return await (await statement.executeAsync<Row>(params)).getAllAsync();
+      } catch (error) {
+        // A statement remembers its failure, and would report it again when the database closes.
+        statements.delete(sql);
+        await statement.finalizeAsync().catch(() => undefined);
+        throw error;
+      }
     },
     close: () => database.closeAsync(),
   };

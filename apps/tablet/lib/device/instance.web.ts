@@ -21,3 +21,6 @@ export async function becomeOnlyInstance(onWaiting: () => void): Promise<void> {
 }
 
 export const ownServer: string | null = window.location.origin;
+
+/** SQLite's worker never recovers from a failed start, and only a reload brings a new one. */
+export const startAfresh = (): void => window.location.reload();
