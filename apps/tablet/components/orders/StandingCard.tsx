@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Card, IconTile, Text } from "@/components/ui";
-import { dateAndTime } from "@/lib/dates";
+import { describeInstant, useToday } from "@/lib/dates";
 import { space, themedStyles } from "@/lib/design";
 import { useSettings, useSyncStatus } from "@/lib/engine";
 
@@ -14,6 +14,7 @@ import { standingOf } from "./standing";
 export function StandingCard({ order }: { order: OrderView }): ReactNode {
   const styles = useStyles();
   const { hqEmail } = useSettings();
+  const today = useToday();
   const { headline, explanation } = standingOf(order, useSyncStatus().connection === "offline");
   const { icon, tone } = statusLooks[order.status];
   const fact = (label: string, value: string): ReactNode => (
@@ -39,8 +40,8 @@ export function StandingCard({ order }: { order: OrderView }): ReactNode {
       </View>
       <View style={styles.facts}>
         {fact("Reference", orderReference(order.id))}
-        {fact("Taken", dateAndTime(order.queuedAt))}
-        {order.sentAt && fact("Received", dateAndTime(order.sentAt))}
+        {fact("Taken", describeInstant(order.queuedAt, today))}
+        {order.sentAt && fact("Received", describeInstant(order.sentAt, today))}
         {order.status === "failed" && hqEmail !== "" && fact("Ask head office", hqEmail)}
         <View testID="order-status" style={styles.pill}>
           <OrderStatusPill status={order.status} />

@@ -1,8 +1,8 @@
-import type { Customer } from "@sales-crm/domain";
+import { type Customer, localDay } from "@sales-crm/domain";
 import { type ReactNode, memo, useState } from "react";
 
 import { Button, Header, IconButton, Notice } from "@/components/ui";
-import { shortDate } from "@/lib/dates";
+import { describeDay, useToday } from "@/lib/dates";
 import { useIsNarrow } from "@/lib/design";
 import { useEngine } from "@/lib/engine";
 import { toastError } from "@/stores/prompts";
@@ -19,10 +19,12 @@ export const PadHeader = memo(function PadHeader({
 }): ReactNode {
   const { newId } = useEngine();
   const narrow = useIsNarrow();
+  const today = useToday();
   const [leftOut, setLeftOut] = useState<string | null>(null);
   const { lastOrder } = pad.habits;
   const last =
-    lastOrder && `last order ${shortDate(lastOrder.queuedAt)}, ${pad.money(lastOrder.total)}`;
+    lastOrder &&
+    `last order ${describeDay(localDay(new Date(lastOrder.queuedAt)), today)}, ${pad.money(lastOrder.total)}`;
   return (
     <>
       <Header
