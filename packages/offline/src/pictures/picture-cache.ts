@@ -35,6 +35,8 @@ export class PictureCache {
   progress: PictureProgress = { wanted: 0, missing: 0, fetching: false };
 
   private held = new Set<string>();
+  /** Files that could not be shown. One that is still there is damaged, and is fetched anew. */
+  private readonly unreadable = new Set<string>();
   private heldAtLastCount: string[] = [];
   private nextSpotCheck = 0;
   private needsFullPass = true;
@@ -86,6 +88,7 @@ export class PictureCache {
   /** For a file that could not be shown: the system may clear a cache at any time. */
   readonly lost = (name: string): void => {
     this.needsFullPass = true;
+    this.unreadable.add(name);
     if (this.held.delete(name)) this.report({ missing: this.progress.missing + 1 });
   };
 
@@ -103,7 +106,8 @@ export class PictureCache {
   }
 
   private async takeStock(): Promise<void> {
-    this.held = new Set(await this.folder.list());
+    const stored = await this.folder.list();
+    this.held = new Set(stored.filter((name) => !this.unreadable.has(name)));
     this.changes.emit();
   }
 
@@ -151,6 +155,7 @@ export class PictureCache {
     if (bytes === null) return;
     if (!isWholePicture(bytes)) throw new Error(`${name} did not arrive whole`);
     await this.folder.save(name, bytes);
+    this.unreadable.delete(name);
     this.held.add(name);
     this.report({ missing: this.progress.missing - 1 });
   }

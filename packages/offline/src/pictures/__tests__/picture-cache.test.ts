@@ -107,14 +107,15 @@ describe("the picture cache", () => {
     expect(files.size).toBe(100);
   });
 
-  it("stops offering a lost file, and fetches it again", async () => {
+  it("stops offering a file that could not be shown, and fetches it again", async () => {
     const { cache, files } = setUp(urlsOf(50));
     await cache.refresh();
-    files.delete("p40-thumbnail.webp");
+    files.set("p40-thumbnail.webp", new Uint8Array());
     cache.lost("p40-thumbnail.webp");
     expect(cache.nameToShow("/pictures/p40.webp", "thumbnail")).toBeNull();
     await cache.refresh();
-    expect(files.has("p40-thumbnail.webp")).toBe(true);
+    expect(files.get("p40-thumbnail.webp")).toEqual(webp());
+    expect(cache.nameToShow("/pictures/p40.webp", "thumbnail")).toBe("p40-thumbnail.webp");
   });
 
   it("looks at only a few files when nothing is new", async () => {
