@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { cp } from "node:fs/promises";
 
 import type { INestApplication } from "@nestjs/common";
-import type { Credentials, Territory } from "@sales-crm/domain";
+import type { Credentials, Customer, Order, Product, Territory } from "@sales-crm/domain";
 import { afterAll, beforeAll, describe, inject } from "vitest";
 
 import { Api } from "../../../e2e/support/api";
@@ -14,6 +14,7 @@ import {
   removeStorage,
 } from "../../../e2e/support/databases";
 import { Office, type Rep } from "../../../e2e/support/office";
+import { aLine, anOrder } from "../../../packages/offline/testing/builders";
 import { openDatabase } from "../src/cli/open-database";
 import { createApp } from "../src/create-app";
 import type { Database } from "../src/db/database";
@@ -77,4 +78,36 @@ export function describeServer(name: string, suite: (t: TestServer) => void): vo
 
     suite(t);
   });
+}
+
+export const DAY = 86_400_000;
+
+export const fromNow = (milliseconds: number): string =>
+  new Date(Date.now() + milliseconds).toISOString();
+
+/** For `toMatchObject` on an answer. */
+export const refusal = (status: number, code: string, more: object = {}): object => ({
+  status,
+  body: { error: { code, ...more } },
+});
+
+/** What one sync brings the rep of all that `change` does. */
+export async function pullAfter(rep: Rep, change: () => Promise<unknown>): ReturnType<Rep["pull"]> {
+  const { cursor } = await rep.pull();
+  await change();
+  return rep.pull(cursor);
+}
+
+/** An order for one case of a new product, from a new customer in the rep's territory. Not yet sent. */
+export async function newSale(
+  t: TestServer,
+  fields: Partial<Order> = {},
+): Promise<{ product: Product; customer: Customer; order: Order }> {
+  const product = await t.office.addProduct();
+  const customer = await t.office.addCustomer(t.territory.id);
+  return {
+    product,
+    customer,
+    order: anOrder({ customerId: customer.id, lines: [aLine(product)], ...fields }),
+  };
 }
