@@ -121,3 +121,22 @@ test("a second tab says that the app is open elsewhere, and takes over when the 
   await tablet.page.close();
   await expect(orderStatus(second)).toContainText("Queued");
 });
+
+test("a sixth user of one browser is refused, and the first can still take orders", async ({
+  tablet,
+  company,
+}) => {
+  const { office, territory, rep } = company;
+  const anotherRep = () => office.addRep(territory.id);
+  for (const user of [rep, ...(await Promise.all(Array.from({ length: 4 }, anotherRep)))]) {
+    await tablet.signIn(user);
+    await signOut(tablet);
+  }
+  await tablet.submitSignIn(await anotherRep());
+  await expect(tablet.page.getByRole("alert")).toContainText("storage may be full");
+
+  await tablet.visit();
+  await tablet.signIn(rep);
+  await takeOrder(tablet, company.customers[0], [company.products[0]]);
+  await expect(orderStatus(tablet.page)).toContainText("Sent");
+});

@@ -3,12 +3,7 @@ import { ApiClient, messageOf } from "@sales-crm/offline";
 import { create } from "zustand";
 
 import { becomeOnlyInstance } from "@/lib/device/instance";
-import {
-  type StoredSession,
-  forgetSession,
-  readSession,
-  storeSession,
-} from "@/lib/session/stored-session";
+import { forgetSession, readSession, storeSession } from "@/lib/session/stored-session";
 import { type Workspace, openWorkspace } from "@/lib/session/workspace";
 
 import { loadPreferences, setPreferences } from "./preferences";
@@ -39,7 +34,7 @@ export async function startSession(): Promise<void> {
   try {
     await becomeOnlyInstance(() => become({ phase: "openElsewhere" }));
     const [session] = await Promise.all([readSession().catch(() => undefined), loadPreferences()]);
-    if (session) await enter(session);
+    if (session) enter(await openWorkspace(session));
     else become({ phase: "signedOut", storeFailed: session === undefined });
   } catch (error) {
     become({ phase: "cannotStart", reason: messageOf(error) });
@@ -52,11 +47,13 @@ export async function signIn(serverUrl: string, credentials: Credentials): Promi
   if (reply.outcome !== "ok") throw new Error(reply.message);
   const session = { ...reply.value, serverUrl };
   await closing;
+  // First, so that a session whose data cannot be opened is never the one that the app starts with.
+  const workspace = await openWorkspace(session);
   setPreferences({ serverAddress: serverUrl, lastEmail: credentials.email });
   await storeSession(session).catch(() =>
     toast("This tablet could not keep your sign-in, so it will ask again when the app restarts."),
   );
-  await enter(session);
+  enter(workspace);
 }
 
 /** Unsent work stays in the user's database, and goes when they are back. */
@@ -69,8 +66,7 @@ export async function signOut(): Promise<void> {
   void new ApiClient({ serverUrl, token }).signOut();
 }
 
-async function enter(session: StoredSession): Promise<void> {
-  const workspace = await openWorkspace(session);
+function enter(workspace: Workspace): void {
   const { sync } = workspace.engine;
   become({ phase: sync.status.ready ? "working" : "firstSync", workspace });
 
@@ -83,6 +79,7 @@ async function enter(session: StoredSession): Promise<void> {
       become({ phase: "working", workspace });
     }
   });
+  sync.start();
 }
 
 async function expire(workspace: Workspace): Promise<void> {
@@ -96,6 +93,7 @@ async function leave(workspace: Workspace, reason: string): Promise<void> {
   const unsent = waiting + failed;
   const kept = `This tablet keeps ${countOf(unsent, "unsent item")} until ${workspace.session.user.name} signs in again.`;
   become({ phase: "signedOut", notice: unsent > 0 ? `${reason} ${kept}` : reason });
-  closing = workspace.close();
+  // All is committed by now, so a failure to close must not keep the next user out.
+  closing = workspace.close().catch(() => undefined);
   await closing;
 }

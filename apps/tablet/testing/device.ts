@@ -15,6 +15,7 @@ class Device {
       const connection = this.disks.get(name)!.connect();
       return {
         execAsync: connection.exec,
+        getAllAsync: (sql: string) => connection.query(sql, []),
         closeAsync: connection.close,
         prepareAsync: async (sql: string) => ({
           finalizeAsync: async () => {},

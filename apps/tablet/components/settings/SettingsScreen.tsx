@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { CalendarConnection } from "@/components/calendar/CalendarConnection";
 import { Button, Card, Header, IconTile, Pill, Row, Screen, Text } from "@/components/ui";
+import { useIsNarrow } from "@/lib/design";
 import { useOutboxCounts, useSettings, useUser, useWorkspace } from "@/lib/engine";
 import { confirm, toastError } from "@/stores/prompts";
 import { signOut } from "@/stores/session";
@@ -12,6 +13,7 @@ import { signOut } from "@/stores/session";
 import { SyncCard } from "./SyncCard";
 
 export function SettingsScreen(): ReactNode {
+  const narrow = useIsNarrow();
   const user = useUser();
   const { session } = useWorkspace();
   const { io69CalendarEnabled, io83NextCallPrompt, hqEmail } = useSettings();
@@ -31,7 +33,7 @@ export function SettingsScreen(): ReactNode {
     <Screen header={<Header title="Settings" subtitle="Your account and this tablet" />}>
       <Card flush>
         <Row
-          leading={<IconTile icon="person-outline" />}
+          leading={!narrow && <IconTile icon="person-outline" />}
           title={user.name}
           subtitle={user.email}
           trailing={

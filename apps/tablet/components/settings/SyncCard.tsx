@@ -2,7 +2,7 @@ import { countOf, formatCount } from "@sales-crm/domain";
 import { type ReactNode, useState, useSyncExternalStore } from "react";
 
 import { Button, Card, type IconName, IconTile, Row, Spinner } from "@/components/ui";
-import type { Tone } from "@/lib/design";
+import { type Tone, useIsNarrow } from "@/lib/design";
 import { useEngine, useOutboxCounts, usePictures, useSyncStatus } from "@/lib/engine";
 import { timeAgo, useNow } from "@/lib/time-ago";
 
@@ -27,6 +27,7 @@ export function SyncCard(): ReactNode {
   const { sync } = useEngine();
   const { lastSyncAt, lastError } = useSyncStatus();
   const { title, tone, icon } = useStanding();
+  const narrow = useIsNarrow();
   const now = useNow();
   const [busy, setBusy] = useState(false);
   const lastSync = lastSyncAt
@@ -42,7 +43,7 @@ export function SyncCard(): ReactNode {
   return (
     <Card flush>
       <Row
-        leading={<IconTile icon={icon} tone={tone} />}
+        leading={!narrow && <IconTile icon={icon} tone={tone} />}
         title={title}
         subtitle={lastError ? `${lastSync} ${lastError}` : lastSync}
         trailing={<Button variant="tinted" label="Sync now" busy={busy} onPress={syncNow} />}
@@ -53,6 +54,7 @@ export function SyncCard(): ReactNode {
 }
 
 function PicturesRow() {
+  const narrow = useIsNarrow();
   const pictures = usePictures();
   const { wanted, missing, fetching } = useSyncExternalStore(
     pictures.subscribe,
@@ -63,7 +65,7 @@ function PicturesRow() {
   return (
     <Row
       divided
-      leading={<IconTile icon="images-outline" tone={missing > 0 ? "blue" : "green"} />}
+      leading={!narrow && <IconTile icon="images-outline" tone={missing > 0 ? "blue" : "green"} />}
       title="Product pictures"
       subtitle={missing > 0 ? `${share}. Ordering works without them.` : "All are on this tablet."}
       trailing={fetching && <Spinner />}

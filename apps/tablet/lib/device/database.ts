@@ -1,9 +1,10 @@
 import type { SqlConnection, SqlValue } from "@sales-crm/offline";
-import { type SQLiteStatement, openDatabaseAsync } from "expo-sqlite";
+import { type SQLiteStatement, deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 /** Each user has a file of their own, so that reps who share a tablet never see each other's work. */
 export async function openUserDatabase(userId: string): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(`user-${userId}.db`);
+  const name = `user-${userId}.db`;
+  const database = await openDatabaseAsync(name);
   // FULL makes a commit outlast a flat battery. The browser build has no WAL, and ignores that part.
   await database.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL");
 
@@ -23,6 +24,13 @@ export async function openUserDatabase(userId: string): Promise<SqlConnection> {
         throw error;
       }
     },
-    close: () => database.closeAsync(),
+    async close() {
+      const tables = await database
+        .getAllAsync("SELECT 1 FROM sqlite_schema LIMIT 1")
+        .finally(() => database.closeAsync());
+      // A browser has six files in all. A user whose tables could not be made must give theirs
+      // back, or no one else's database would have one left for its journal.
+      if (tables.length === 0) await deleteDatabaseAsync(name);
+    },
   };
 }

@@ -18,7 +18,7 @@ export interface Workspace {
   close(): Promise<void>;
 }
 
-/** Needs no network. Syncing starts in the background. */
+/** Needs no network, and makes no request until `engine.sync.start()`. */
 export async function openWorkspace(session: StoredSession): Promise<Workspace> {
   const { user, token, serverUrl } = session;
   const connection = await openUserDatabase(user.id);
@@ -35,7 +35,6 @@ export async function openWorkspace(session: StoredSession): Promise<Workspace> 
   const pictures = keepPictures(engine, pictureFolder);
   const queries = createLocalQueries(engine);
   const stopListening = onReasonToSync(() => engine.sync.request());
-  engine.sync.start();
   return {
     session,
     engine,
