@@ -15,6 +15,7 @@ import type { Caller } from "../common/access";
 import { ApiError } from "../common/api-error";
 import { keepAsHidden, recordVisits } from "../customers/visits";
 import { Database, type Orm } from "../db/database";
+import { violatedIndex } from "../db/failures";
 import { customers, orderLines, orders, products } from "../db/schema";
 import { bulkInsert, isAnyOf } from "../db/sql";
 import { notAfter } from "../sync/stamps";
@@ -49,7 +50,11 @@ export class IntakeService {
   }
 
   receive(caller: Caller, order: OrderUpload): Promise<Outcome> {
-    return this.batcher.add({ caller, order });
+    const deliver = () => this.batcher.add({ caller, order });
+    // Another server took this id in the same moment, for another customer: look again.
+    return deliver().catch((error) =>
+      violatedIndex(error) === "orders_pkey" ? deliver() : Promise.reject(error),
+    );
   }
 }
 
