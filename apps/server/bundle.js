@@ -35,7 +35,6 @@ export const bundle = (entry, outfile) =>
     platform: "node",
     format: "esm",
     target: "node20",
-    keepNames: true,
     external: [...Object.keys(dependencies), ...OPTIONAL],
     plugins: [decorators],
     logLevel: "warning",

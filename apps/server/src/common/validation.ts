@@ -1,6 +1,6 @@
 import { type ArgumentMetadata, Param, type PipeTransform } from "@nestjs/common";
 import { idField, limits } from "@sales-crm/domain";
-import type { z } from "zod";
+import { z } from "zod";
 
 import { ApiError } from "./api-error";
 
@@ -41,8 +41,12 @@ export function validated<Schema extends z.ZodType>(
 
 /** Applies the schema of `@Body({ schema })`, `@Query({ schema })` and `@Param(name, { schema })`. */
 export class ValidationPipe implements PipeTransform {
+  private readonly compiled = new WeakMap<object, z.ZodType>();
+
   transform(value: unknown, { schema }: ArgumentMetadata): unknown {
-    return schema ? validated(schema as z.ZodType, withShortLists(value)) : value;
+    if (!schema) return value;
+    if (!this.compiled.has(schema)) this.compiled.set(schema, z.compile(schema as z.ZodType));
+    return validated(this.compiled.get(schema)!, withShortLists(value));
   }
 }
 

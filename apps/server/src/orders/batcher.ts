@@ -9,33 +9,34 @@ interface Waiting<Job, Result> {
 }
 
 /**
- * Runs jobs a batch at a time. A job never waits for company: it is joined only by those that came
- * while the batch before was running. `run` answers for each job, in order, with a result or an Error.
+ * Runs jobs in batches. A job never waits for company: it is joined only by those that came
+ * while earlier batches ran. `run` answers for each job, in order, with a result or an Error.
  */
 export class Batcher<Job, Result> {
   private waiting: Waiting<Job, Result>[] = [];
-  private running = false;
+  private running = 0;
 
   constructor(
     private readonly run: (jobs: Job[]) => Promise<(Result | Error)[]>,
-    private readonly largestBatch: number,
+    private readonly most: { inBatch: number; batches: number },
   ) {}
 
   add(job: Job): Promise<Result> {
     return new Promise((resolve, reject) => {
       this.waiting.push({ job, resolve, reject });
-      if (!this.running) void this.drain();
+      if (this.running < this.most.batches) void this.drain();
     });
   }
 
   private async drain(): Promise<void> {
-    this.running = true;
+    this.running += 1;
     while (this.waiting.length > 0) {
       // The embedded database holds up the event loop: let in the requests that came meanwhile.
       await nextTurn();
-      await this.settle(this.waiting.splice(0, this.largestBatch));
+      const batch = this.waiting.splice(0, this.most.inBatch);
+      if (batch.length > 0) await this.settle(batch);
     }
-    this.running = false;
+    this.running -= 1;
   }
 
   private async settle(batch: Waiting<Job, Result>[]): Promise<void> {

@@ -17,10 +17,10 @@ import { keepAsHidden, recordVisits } from "../customers/visits";
 import { Database, type Orm } from "../db/database";
 import { violatedIndex } from "../db/failures";
 import { customers, orderLines, orders, products } from "../db/schema";
-import { bulkInsert, isAnyOf } from "../db/sql";
+import { bulkInsert, isAnyOf, queryRows } from "../db/sql";
 import { notAfter } from "../sync/stamps";
 import { Batcher } from "./batcher";
-import { type Catalogue, judgeOrder } from "./judge-order";
+import { type Catalogue, type Listed, judgeOrder } from "./judge-order";
 import { withLines } from "./order-lines";
 
 interface Delivery {
@@ -35,7 +35,8 @@ export interface Outcome {
 
 type NewOrder = Order & typeof orders.$inferInsert;
 
-const LARGEST_BATCH = 32;
+/** One batch is judged here while the database works on the others. */
+const MOST = { inBatch: 32, batches: 3 };
 
 /** Orders that arrive together share a transaction, and so a wait for the disk. */
 @Injectable()
@@ -45,7 +46,7 @@ export class IntakeService {
   constructor(database: Database) {
     this.batcher = new Batcher<Delivery, Outcome>(
       (deliveries) => database.write((tx, stamp) => takeIn(tx, stamp, deliveries)),
-      LARGEST_BATCH,
+      MOST,
     );
   }
 
@@ -132,16 +133,18 @@ async function storedOrders(tx: Orm, uploads: OrderUpload[]): Promise<Map<string
   return byId(await withLines(tx, await tx.select().from(orders).where(isAnyOf(orders.id, ids))));
 }
 
+/** As one JSON value, which the drivers read far faster than hundreds of rows. */
 async function listedProducts(tx: Orm, uploads: OrderUpload[]): Promise<Catalogue> {
-  const { id, sku, name, caseSize, casePrice, unitPrice } = products;
-  const onSale = sql<boolean>`${products.active} and ${products.deletedAt} is null`;
   const ids = new Set(uploads.flatMap((order) => order.lines.map((line) => line.productId)));
-  return byId(
-    await tx
-      .select({ id, sku, name, caseSize, casePrice, unitPrice, onSale })
-      .from(products)
-      .where(isAnyOf(id, [...ids])),
+  const [found] = await queryRows<{ listed: (Listed & { id: string })[] | null }>(
+    tx,
+    sql`select json_agg(product) as listed from (
+      select id, sku, name, case_size as "caseSize", case_price as "casePrice",
+        unit_price as "unitPrice", active and deleted_at is null as "onSale"
+      from ${products} where ${isAnyOf(products.id, [...ids])}
+    ) product`,
   );
+  return byId(found!.listed ?? []);
 }
 
 async function store(tx: Orm, stamp: Instant, fresh: NewOrder[]): Promise<void> {

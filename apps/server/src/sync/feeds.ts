@@ -1,45 +1,32 @@
 // What a tablet receives of each collection. A new synced record type takes one entry here.
-import { type Collection, type Instant, type RecordOf, historyStart } from "@sales-crm/domain";
-import { type SQL, type SQLWrapper, and, eq, gt, gte, or, sql } from "drizzle-orm";
+import { type Collection, type Instant, historyStart, orderLineSchema } from "@sales-crm/domain";
+import { type SQL, type SQLWrapper, and, eq, gt, gte, isNotNull, or, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 
 import type { Caller } from "../common/access";
-import type { Orm } from "../db/database";
 import * as tables from "../db/schema";
-import { withLines } from "../orders/order-lines";
-import { asUser } from "../users/as-user";
+import { wireJson } from "./wire-json";
 
-export interface Pull {
+interface Pull {
   caller: Caller;
   since: Instant | null;
   cursor: Instant;
 }
 
-type SyncedTable = PgTable & Record<"id" | "changedAt", PgColumn>;
-
-export interface Feed<Table extends SyncedTable = SyncedTable, Sent = unknown> {
-  table: Table;
+interface Feed {
+  table: PgTable & Record<"id" | "changedAt", PgColumn>;
   /** The rows that concern this caller. All, if absent. */
   scope?(pull: Pull): SQL | undefined;
-  /** Whether the row goes out as a deletion. */
-  isGone?(row: Table["$inferSelect"], caller: Caller): boolean;
-  /** How much of a page the row fills, where a small record fills 1. */
-  weight?(row: Table["$inferSelect"]): number;
-  /** The most rows to read at once. */
-  batch?: number;
-  /** Needed where a row is not already its record. */
-  records?(rows: Table["$inferSelect"][], orm: Orm): Sent[] | Promise<Sent[]>;
+  /** The rows that go out as deletions. */
+  gone?(caller: Caller): SQL;
+  /** How much of a page a row fills, where a small record fills 1. */
+  weight?: SQL;
+  /** The record's fields that are no column of the table. */
+  others?: Record<string, SQLWrapper>;
 }
 
-const feed = <Table extends SyncedTable, Sent = Table["$inferSelect"]>(
-  definition: Feed<Table, Sent>,
-): Feed<SyncedTable, Sent> => definition;
-
-const { calls, customers, journeys, orders, profileAnswers, surveyResponses, surveys } = tables;
-
-const LINES_PER_RECORD = 5;
-
-const isDeleted = (row: { deletedAt: Instant | null }): boolean => row.deletedAt !== null;
+const { calls, customers, journeys, orderLines, orders, products } = tables;
+const { profileAnswers, profileQuestions, surveyResponses, surveys } = tables;
 
 /** With no territory, this is true of nothing. */
 const isTerritoryOf = (caller: Caller, column: SQLWrapper): SQL =>
@@ -52,36 +39,37 @@ const aboutOwnCustomer = (table: { customerId: PgColumn }, caller: Caller): SQL 
 const ownHistory = (table: Record<"customerId" | "userId", PgColumn>, caller: Caller) =>
   or(eq(table.userId, caller.id), aboutOwnCustomer(table, caller));
 
-export const feeds: { [Name in Collection]: Feed<SyncedTable, RecordOf<Name>> } = {
-  settings: feed({ table: tables.settings }),
-  users: feed({
+export const feeds: Record<Collection, Feed> = {
+  settings: { table: tables.settings },
+  users: {
     table: tables.users,
     scope: ({ caller }) => eq(tables.users.id, caller.id),
-    records: (rows) => rows.map(asUser),
-  }),
-  territories: feed({
+    others: { authSubject: tables.users.email },
+  },
+  territories: {
     table: tables.territories,
     scope: ({ caller }) => isTerritoryOf(caller, tables.territories.id),
-  }),
-  profileQuestions: feed({ table: tables.profileQuestions, isGone: isDeleted }),
-  surveys: feed({ table: surveys, isGone: isDeleted }),
-  journeys: feed({
+  },
+  profileQuestions: { table: profileQuestions, gone: () => isNotNull(profileQuestions.deletedAt) },
+  surveys: { table: surveys, gone: () => isNotNull(surveys.deletedAt) },
+  journeys: {
     table: journeys,
     scope: ({ caller, cursor }) =>
       and(eq(journeys.userId, caller.id), gte(journeys.date, historyStart(cursor).slice(0, 10))),
-  }),
-  customers: feed({
+  },
+  customers: {
     table: customers,
     scope: ({ caller }) =>
       or(
         isTerritoryOf(caller, customers.territoryId),
         sql`${caller.territoryId} = any(${customers.pastTerritoryIds})`,
       ),
-    isGone: (row, caller) =>
-      row.territoryId !== caller.territoryId || (isDeleted(row) && !row.hidden),
-  }),
-  products: feed({ table: tables.products, isGone: isDeleted }),
-  orders: feed({
+    gone: (caller) =>
+      sql`not ${isTerritoryOf(caller, customers.territoryId)}
+        or (${customers.deletedAt} is not null and not ${customers.hidden})`,
+  },
+  products: { table: products, gone: () => isNotNull(products.deletedAt) },
+  orders: {
     table: orders,
     scope: ({ caller, since, cursor }) =>
       and(
@@ -91,20 +79,22 @@ export const feeds: { [Name in Collection]: Feed<SyncedTable, RecordOf<Name>> } 
           since ? gt(sql`coalesce(${orders.acceptedAt}, ${orders.sentAt})`, since) : undefined,
         ),
       ),
-    weight: (row) => Math.max(1, row.lineCount / LINES_PER_RECORD),
-    batch: 500,
-    records: (rows, orm) => withLines(orm, rows),
-  }),
-  calls: feed({
+    weight: sql`((${orders.lineCount} + 4) / 5)`,
+    others: {
+      lines: sql`array(select ${wireJson(orderLines, orderLineSchema)} from ${orderLines}
+        where ${orderLines.orderId} = ${orders.id} order by ${orderLines.position})`,
+    },
+  },
+  calls: {
     table: calls,
     scope: ({ caller, cursor }) =>
       and(ownHistory(calls, caller), gte(calls.at, historyStart(cursor))),
-  }),
-  profileAnswers: feed({
+  },
+  profileAnswers: {
     table: profileAnswers,
     scope: ({ caller }) => aboutOwnCustomer(profileAnswers, caller),
-  }),
-  surveyResponses: feed({
+  },
+  surveyResponses: {
     table: surveyResponses,
     scope: ({ caller, cursor }) =>
       and(
@@ -115,5 +105,5 @@ export const feeds: { [Name in Collection]: Feed<SyncedTable, RecordOf<Name>> } 
             (select ${surveys.id} from ${surveys} where ${surveys.deletedAt} is null)`,
         ),
       ),
-  }),
+  },
 };

@@ -1,8 +1,8 @@
-import { Controller, Get, Query } from "@nestjs/common";
-import { type SyncPage, type SyncQuery, syncPageSchema, syncQuerySchema } from "@sales-crm/domain";
+import { Controller, Get, Header, Query } from "@nestjs/common";
+import { ApiOkResponse } from "@nestjs/swagger";
+import { type SyncQuery, syncPageSchema, syncQuerySchema } from "@sales-crm/domain";
 
 import { type Caller, CurrentUser } from "../common/access";
-import { Reply } from "../common/reply";
 import { SyncService } from "./sync.service";
 
 @Controller("sync")
@@ -10,11 +10,12 @@ export class SyncController {
   constructor(private readonly sync: SyncService) {}
 
   @Get()
-  @Reply(syncPageSchema)
+  @Header("Content-Type", "application/json; charset=utf-8")
+  @ApiOkResponse({ standardSchema: syncPageSchema })
   pull(
     @CurrentUser() caller: Caller,
     @Query({ schema: syncQuerySchema }) query: SyncQuery,
-  ): Promise<SyncPage> {
+  ): Promise<string> {
     return this.sync.page(caller, query);
   }
 }
