@@ -1,6 +1,6 @@
 /**
  * A synced table holds each record as JSON in `data`, beside the columns that queries need.
- * `generation` is the fresh pull that last brought or confirmed the row. `gone` marks a row that
+ * `generation` is the fresh pull that last brought the row. `gone` marks a row that
  * the server no longer sends but that unsent work still names.
  */
 const synced = (name: string, columns = ""): string => `
@@ -91,6 +91,7 @@ const firstSchema = `
     since TEXT,
     page TEXT,
     generation INTEGER NOT NULL DEFAULT 0,
+    recovering INTEGER NOT NULL DEFAULT 0,
     ready INTEGER NOT NULL DEFAULT 0,
     clockOffset INTEGER NOT NULL DEFAULT 0,
     lastSyncAt TEXT

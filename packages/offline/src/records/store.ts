@@ -22,10 +22,11 @@ export async function putRecords<Name extends Collection>(
   const names = Object.keys(columns);
   const getters = Object.values(columns);
   const rows = records.map((record) => [key(record), record, ...getters.map((get) => get(record))]);
-  const updated = ["generation", "data", ...names, ...(source === "server" ? ["gone"] : [])];
+  const pulled = source === "server";
+  const updated = ["data", ...names, ...(pulled ? ["generation", "gone"] : [])];
   await tx.query(
     `INSERT INTO ${name} (generation, id, data ${names.map((column) => `, ${column}`).join("")})
-     SELECT (SELECT generation FROM pullState), value ->> 0, value -> 1
+     SELECT ${pulled ? "(SELECT generation FROM pullState)" : 0}, value ->> 0, value -> 1
        ${names.map((_, index) => `, value ->> ${index + 2}`).join("")}
      FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET ${updated.map((column) => `${column} = excluded.${column}`).join()}`,

@@ -10,6 +10,8 @@ export interface PullState {
   page: string | null;
   /** Counts the fresh pulls after the first. */
   generation: number;
+  /** What the last fresh pull did not bring has yet to be delivered again, or cleared. */
+  recovering: boolean;
   /** The catalogue and the customers have arrived once, so the rep can work. */
   ready: boolean;
   clockOffset: number;
@@ -18,17 +20,19 @@ export interface PullState {
 
 export async function readPullState(reader: Reader): Promise<PullState> {
   const [row] = await reader.query<PullState>("SELECT * FROM pullState");
-  return { ...row!, ready: Boolean(row!.ready) };
+  return { ...row!, recovering: Boolean(row!.recovering), ready: Boolean(row!.ready) };
 }
 
 export async function writePullState(tx: Transaction, state: PullState): Promise<void> {
   await tx.query(
     `UPDATE pullState
-     SET epoch = ?, since = ?, page = ?, generation = ?, ready = ?, clockOffset = ?, lastSyncAt = ?`,
+     SET epoch = ?, since = ?, page = ?, generation = ?, recovering = ?, ready = ?,
+       clockOffset = ?, lastSyncAt = ?`,
     state.epoch,
     state.since,
     state.page,
     state.generation,
+    Number(state.recovering),
     Number(state.ready),
     state.clockOffset,
     state.lastSyncAt,

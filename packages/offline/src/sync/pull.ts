@@ -10,8 +10,8 @@ import { recoverAndSweep } from "./recover";
 export interface StoredPage {
   page: SyncPage;
   state: PullState;
-  /** It ended a fresh pull, so work that the server had lost may be in the outbox again. */
-  recovered: boolean;
+  /** A recovery needs one more round: to find what the server has lost, or to deliver that. */
+  unfinished: boolean;
 }
 
 /** Brings the tablet up to date, a page and a transaction at a time, until `afterPage` fails. */
@@ -46,17 +46,22 @@ export async function pull(
       continue;
     }
 
-    const next = advance(state, page, clock.offset);
+    // Only a pull of one page shows the server at one moment, with all that was delivered before.
+    const recovers = state.recovering && state.page === null && page.nextPage === null;
+    const next = {
+      ...advance(state, page, clock.offset),
+      recovering: state.recovering && !recovers,
+    };
     // The next page travels while this one is stored.
     if (next.page !== null) pending = request(next);
-    const recovers = state.generation > 0 && state.since === null && next.since !== null;
     await database.write(async (tx) => {
       await mergePage(tx, page, userId);
       if (recovers) await recoverAndSweep(tx, userId, page.serverTime);
       await writePullState(tx, next);
     });
+    const unfinished = state.recovering && next.page === null;
     state = next;
-    const failure = await afterPage({ page, state, recovered: recovers });
+    const failure = await afterPage({ page, state, unfinished });
     if (failure || state.page === null) return failure;
   }
 }
@@ -67,6 +72,7 @@ const afresh = (state: PullState): PullState => ({
   since: null,
   page: null,
   generation: state.generation + 1,
+  recovering: true,
 });
 
 function advance(state: PullState, page: SyncPage, clockOffset: number): PullState {

@@ -10,7 +10,7 @@ import { dropRecords } from "./drop";
 const NOT_PULLED = "generation < (SELECT generation FROM pullState)";
 
 /**
- * Ends a fresh pull after a restore or a change of territory. What the pull did not bring, the
+ * Follows a fresh pull after a restore or a change of territory. What the pull did not bring, the
  * server does not have for this rep. The rep's own work among that is queued again, with the
  * customers that it needs, in the same transaction that clears the rest.
  */

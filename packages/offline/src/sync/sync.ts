@@ -104,9 +104,9 @@ export class Sync {
     const push = new Push(this.context.database, this.api, () => {
       if (this.status.connection !== "online") this.update({ connection: "online" });
     });
-    const afterPage = async ({ page, state, recovered }: StoredPage): Promise<Failure | null> => {
+    const afterPage = async ({ page, state, unfinished }: StoredPage): Promise<Failure | null> => {
       this.notePage(page, state);
-      this.roundWanted ||= recovered;
+      this.roundWanted ||= unfinished;
       // An order sent during a long pull leaves between two pages.
       return this.roundWanted && state.page !== null ? push.drain() : null;
     };

@@ -14,7 +14,11 @@ import { isLatestEdit, notInFuture, withPostedStamp } from "./edits";
 import { ApiError } from "./refusal";
 import type { Row, Store } from "./store";
 
-function wasEverTheirs(store: Store, rep: User, customer: Row<"customers">): boolean {
+export function wasEverTheirs(
+  store: Store,
+  rep: User,
+  customer: Pick<Row<"customers">, "territories">,
+): boolean {
   const { territories = [] } = store.row("users", rep.id)!;
   return territories.some((id) => customer.territories?.includes(id));
 }

@@ -4,6 +4,7 @@ import {
   type Call,
   type Customer,
   type Order,
+  type OrderFlag,
   type Product,
   type ProfileQuestion,
   type RecordOf,
@@ -135,6 +136,20 @@ export class FakeOffice {
 
   addPastCall(call: Call): Call {
     return this.add("calls", call);
+  }
+
+  customersIn(territoryId: string): Customer[] {
+    return this.store
+      .list("customers")
+      .filter((customer) => customer.territoryId === territoryId && !customer.deletedAt);
+  }
+
+  ordersOf(userId: string): Order[] {
+    return this.store.list("orders").filter((order) => order.userId === userId);
+  }
+
+  flagsOf(orderId: string): readonly OrderFlag["code"][] {
+    return this.store.row("orders", orderId)?.flags ?? [];
   }
 
   acceptOrder(id: string): void {

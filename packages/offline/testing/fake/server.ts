@@ -5,7 +5,6 @@ import {
   API_VERSION,
   type Collection,
   type Credentials,
-  type OrderFlag,
   PRODUCT_NAME,
   type RecordOf,
   type Session,
@@ -36,7 +35,7 @@ export class FakeServer {
   readonly office: FakeOffice;
   /** Records in a page of a sync. */
   pageSize = 2000;
-  protected readonly store: Store;
+  private readonly store: Store;
 
   constructor(readonly time: () => number = () => Date.now()) {
     this.store = new Store(time);
@@ -57,10 +56,6 @@ export class FakeServer {
   /** What head office holds, in the order of arrival. */
   list<Name extends Collection>(name: Name): RecordOf<Name>[] {
     return this.store.list(name);
-  }
-
-  flagsOf(orderId: string): readonly OrderFlag["code"][] {
-    return this.store.row("orders", orderId)?.flags ?? [];
   }
 
   backup(): Backup {

@@ -9,6 +9,7 @@ import {
 } from "@sales-crm/domain";
 import { z } from "zod";
 
+import { wasEverTheirs } from "./customers";
 import { journeyKey } from "./fieldwork";
 import { ApiError } from "./refusal";
 import type { Row, Store } from "./store";
@@ -71,7 +72,7 @@ function howSent(
       : null;
   }
   if ("territoryId" in record && record.territoryId !== rep.territoryId) {
-    return row.territories?.includes(rep.territoryId) ? "deletions" : null;
+    return wasEverTheirs(store, rep, row) ? "deletions" : null;
   }
   return row.deleted ? "deletions" : "changes";
 }

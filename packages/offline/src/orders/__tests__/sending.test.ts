@@ -65,7 +65,7 @@ describe("money and history", () => {
     await engine.drafts.send(await engine.drafts.find(draft.id));
     await tablet.sync();
     expect(server.list("orders")).toMatchObject([{ total: 6050 }]);
-    expect(server.flagsOf(draft.id)).toEqual(["price_differs"]);
+    expect(server.office.flagsOf(draft.id)).toEqual(["price_differs"]);
   });
 
   it("three splits at 1.10 are 3.30 on the tablet and on the wire", async () => {
@@ -132,7 +132,10 @@ describe("money and history", () => {
     office.deleteCustomer(customers[0].id);
     office.updateCustomer(customers[1].id, { territoryId: office.addTerritory("South").id });
     await tablet.sync();
-    expect(ids.map((id) => server.flagsOf(id))).toEqual([["customer_deleted"], ["customer_moved"]]);
+    expect(ids.map((id) => server.office.flagsOf(id))).toEqual([
+      ["customer_deleted"],
+      ["customer_moved"],
+    ]);
     expect(await Promise.all(ids.map(statusOf))).toEqual(["sent", "sent"]);
     expect(await engine.customers.search("", 10)).toEqual([customers[2]]);
   });

@@ -22,7 +22,12 @@ describe("the server is restored from yesterday's backup", () => {
 
     const ids = [kept, waiting, sent, accepted];
     expect(receivedIds()).toEqual(ids);
-    expect(ids.map((id) => server.flagsOf(id))).toEqual([[], [], ["redelivered"], ["redelivered"]]);
+    expect(ids.map((id) => server.office.flagsOf(id))).toEqual([
+      [],
+      [],
+      ["redelivered"],
+      ["redelivered"],
+    ]);
     expect(await Promise.all(ids.map(statusOf))).toEqual(["sent", "sent", "sent", "sent"]);
     expect(await engine.drafts.find(draft.id)).toEqual(draft);
   });
@@ -58,7 +63,7 @@ describe("the server is restored from yesterday's backup", () => {
     server.restore(backup);
     network.heal();
     await tablet.sync();
-    expect([await statusOf(id), server.flagsOf(id)]).toEqual(["sent", ["redelivered"]]);
+    expect([await statusOf(id), server.office.flagsOf(id)]).toEqual(["sent", ["redelivered"]]);
   });
 
   it("delivers again the rep's calls, survey responses and plans", async () => {
@@ -100,7 +105,7 @@ it("the rep changes territory: a fresh pull, which keeps the unsent work", async
   await tablet.sync();
 
   expect(await engine.customers.search("", 10)).toEqual([theirs]);
-  expect(server.flagsOf(waiting)).toEqual(["customer_moved"]);
+  expect(server.office.flagsOf(waiting)).toEqual(["customer_moved"]);
   expect(await engine.drafts.list()).toMatchObject([
     { id: draft.id, customerName: customers[1].name },
   ]);
