@@ -5,7 +5,9 @@ import { build } from "esbuild";
 
 import { swcOptions } from "./swc-options.js";
 
-/** The only packages that are installed beside the command: they hold native code or WebAssembly. */
+/**
+ * The only packages that are installed beside the command: they hold native code or WebAssembly.
+ */
 const { dependencies } = JSON.parse(readFileSync(new URL("../../package.json", import.meta.url)));
 
 /** What Nest and pg load only if it happens to be installed. */

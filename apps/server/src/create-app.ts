@@ -18,7 +18,7 @@ import type { Database } from "./db/database";
 import { DatabaseModule } from "./db/database.module";
 import { describeApi } from "./web/openapi";
 import { securityHeaders } from "./web/security-headers";
-import { sites } from "./web/sites";
+import { serveSites } from "./web/sites";
 
 /** The built command lies in `server/`, beside `admin/` and `app/`. */
 const BUILD_ROOT = fileURLToPath(new URL("..", import.meta.url));
@@ -42,19 +42,19 @@ export async function createApp(
     },
   );
   app.set("etag", false);
-  // The fastest levels: a sync page still shrinks to a fifth, and the time goes to the next request.
+  // The fastest levels, since a sync page is compressed anew for every tablet.
   app.use(
     securityHeaders,
     compression({ level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } }),
   );
-  app.use(sites(buildRoot), notCached, cookieParser(), jsonBody);
+  const server = app.getHttpAdapter().getInstance();
+  serveSites(server, buildRoot);
+  app.use(notCached, cookieParser(), jsonBody);
   app.useGlobalPipes(new ValidationPipe()).useGlobalFilters(new ErrorFilter());
 
   let description: object | undefined;
-  app
-    .getHttpAdapter()
-    .get("/openapi.json", (_request, response) =>
-      response.json((description ??= describeApi(app))),
-    );
+  server.get("/openapi.json", (_request, response) =>
+    response.json((description ??= describeApi(app))),
+  );
   return app.init();
 }

@@ -98,7 +98,9 @@ export async function pullAfter(rep: Rep, change: () => Promise<unknown>): Retur
   return rep.pull(cursor);
 }
 
-/** An order for one case of a new product, from a new customer in the rep's territory. Not yet sent. */
+/**
+ * An order for one case of a new product, from a new customer in the rep's territory. Not yet sent.
+ */
 export async function newSale(
   t: TestServer,
   fields: Partial<Order> = {},

@@ -1,4 +1,5 @@
-// Making an embedded database takes seconds, so one is made for the whole run and each suite copies it.
+// Making an embedded database takes seconds, so one is made for the whole run and each suite copies
+// it.
 import type { TestProject } from "vitest/node";
 
 import { createStorage, removeStorage } from "../../../e2e/support/databases";

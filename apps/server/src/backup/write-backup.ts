@@ -32,7 +32,9 @@ async function* linesOf(tx: Orm): AsyncGenerator<string> {
   }
 }
 
-/** The company at one moment, whatever is written meanwhile. `file` appears only once it is whole. */
+/**
+ * The company at one moment, whatever is written meanwhile. `file` appears only once it is whole.
+ */
 export async function writeBackup(database: Database, file: string): Promise<void> {
   const unfinished = `${file}.unfinished`;
   try {

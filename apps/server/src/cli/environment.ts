@@ -25,7 +25,9 @@ const environmentSchema = z.object({
 });
 export type Environment = z.output<typeof environmentSchema>;
 
-/** An empty variable counts as unset. Values stay out of the message, since two of them are secret. */
+/**
+ * An empty variable counts as unset. Values stay out of the message, since two of them are secret.
+ */
 export function readEnvironment(variables = process.env, defaultDataDir = "data"): Environment {
   const given = Object.fromEntries(Object.entries(variables).filter(([, value]) => value?.trim()));
   const result = environmentSchema.safeParse({ DATA_DIR: defaultDataDir, ...given });

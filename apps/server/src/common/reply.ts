@@ -4,8 +4,8 @@ import { map } from "rxjs";
 import { z } from "zod";
 
 /**
- * Declares what a route answers. The handler's result is encoded by `schema`, which turns money into
- * text and drops every column that the schema does not name, and the schema goes into OpenAPI.
+ * Declares what a route answers. The handler's result is encoded by `schema`, which turns money
+ * into text and drops every column that the schema does not name, and the schema goes into OpenAPI.
  */
 export function Reply(schema: z.ZodType, status = 200): MethodDecorator {
   const encoder: NestInterceptor = {

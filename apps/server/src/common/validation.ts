@@ -39,7 +39,9 @@ export function validated<Schema extends z.ZodType>(
   });
 }
 
-/** Applies the schema of `@Body({ schema })`, `@Query({ schema })` and `@Param(name, { schema })`. */
+/**
+ * Applies the schema of `@Body({ schema })`, `@Query({ schema })` and `@Param(name, { schema })`.
+ */
 export class ValidationPipe implements PipeTransform {
   private readonly compiled = new WeakMap<object, z.ZodType>();
 

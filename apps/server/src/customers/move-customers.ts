@@ -5,7 +5,9 @@ import type { Orm } from "../db/database";
 import { calls, customers, orders, profileAnswers, surveyResponses } from "../db/schema";
 import { isAnyOf } from "../db/sql";
 
-/** Moves those that are elsewhere. Their history is stamped anew, so that their new rep pulls it. */
+/**
+ * Moves those that are elsewhere. Their history is stamped anew, so that their new rep pulls it.
+ */
 export async function moveCustomers(
   tx: Orm,
   stamp: Instant,

@@ -25,7 +25,9 @@ export const unknownCustomer = (): ApiError =>
     "Head office does not have this customer in your territory",
   );
 
-/** Locked, so that its edits take turns and a move to another territory misses none of its history. */
+/**
+ * Locked, so that its edits take turns and a move to another territory misses none of its history.
+ */
 export async function lockCustomer(tx: Orm, id: string): Promise<CustomerRow | undefined> {
   const [customer] = await tx
     .select()

@@ -20,7 +20,9 @@ export async function recordVisits(
     where ${customers.id} = visit.id and coalesce(${customers.lastVisitAt} < visit.at, true)`);
 }
 
-/** A deleted customer for which an order arrives becomes a hidden one, with its code if still free. */
+/**
+ * A deleted customer for which an order arrives becomes a hidden one, with its code if still free.
+ */
 export async function keepAsHidden(
   tx: Orm,
   stamp: Instant,

@@ -32,8 +32,9 @@ export class Database {
   }
 
   /**
-   * A transaction that changes what tablets pull. `stamp` is the time now, and goes into `changedAt`
-   * of every row touched: no cursor can pass it until we commit. Pulls wait, so keep it short.
+   * A transaction that changes what tablets pull. `stamp` is the time now, and goes into
+   * `changedAt` of every row touched: no cursor can pass it until we commit. Pulls wait, so keep it
+   * short.
    */
   write<Result>(work: (tx: Orm, stamp: Instant) => Promise<Result>): Promise<Result> {
     return this.transaction(async (tx) => {

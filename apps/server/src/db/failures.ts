@@ -18,7 +18,9 @@ interface SqlFailure extends Error {
 export const withoutQuery = (error: unknown): unknown =>
   error instanceof DrizzleQueryError ? error.cause : error;
 
-/** The SQLSTATE classes of a lost connection, a deadlock, a full disk, a shutdown and failed I/O. */
+/**
+ * The SQLSTATE classes of a lost connection, a deadlock, a full disk, a shutdown and failed I/O.
+ */
 const PASSING_TROUBLE = /^(08|40|53|57|58)/;
 
 /** Whether the database, and not the request, is at fault, so that trying again later may work. */

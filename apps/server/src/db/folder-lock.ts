@@ -2,6 +2,7 @@
 // it frees itself when its process dies, and lets a command reach the server that holds it.
 import { createHash, randomBytes } from "node:crypto";
 import { once } from "node:events";
+import { existsSync } from "node:fs";
 import { mkdir, readdir, realpath, rm, symlink } from "node:fs/promises";
 import { type Socket, connect, createServer } from "node:net";
 import { tmpdir } from "node:os";
@@ -21,6 +22,7 @@ export interface FolderLock {
   release(): Promise<void>;
 }
 
+const NOBODY_THERE = ["ECONNREFUSED", "ECONNRESET", "ENOENT"];
 const isWindows = process.platform === "win32";
 const randomName = (): string => randomBytes(6).toString("hex");
 
@@ -44,13 +46,14 @@ async function tryToConnect(path: string): Promise<Socket | undefined> {
     await once(socket, "connect");
     return socket;
   } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
-    if (code !== "ECONNREFUSED" && code !== "ENOENT") throw error;
+    if (!NOBODY_THERE.includes((error as NodeJS.ErrnoException).code!)) throw error;
     if (!isWindows) await rm(path, { force: true });
   }
 }
 
-/** A connection to the process that holds the folder, if one does. Dead sockets are cleared away. */
+/**
+ * A connection to the process that holds the folder, if one does. Dead sockets are cleared away.
+ */
 export async function connectToHolder(dataDir: string, own?: string): Promise<Socket | undefined> {
   const folder = await realpath(dataDir);
   if (isWindows) return tryToConnect(pipeName(folder));
@@ -82,8 +85,9 @@ export async function lockFolder(dataDir: string): Promise<FolderLock> {
   } else {
     await viaShortPath(folder, (path) => listen(join(path, name)));
     const rival = await connectToHolder(folder, name);
-    if (rival) {
-      rival.destroy();
+    // A rival that looked in the instant before we listened has cleared our socket away as dead.
+    if (rival || !existsSync(join(folder, name))) {
+      rival?.destroy();
       await release();
       throw new FolderInUse(folder);
     }

@@ -1,5 +1,5 @@
 import { Body, Controller, Post, Res } from "@nestjs/common";
-import { ApiOkResponse } from "@nestjs/swagger";
+import { ApiCreatedResponse, ApiOkResponse } from "@nestjs/swagger";
 import {
   type OrderReceipt,
   type OrderUpload,
@@ -9,23 +9,23 @@ import {
 import type { Response } from "express";
 
 import { type Caller, CurrentUser } from "../common/access";
-import { Reply } from "../common/reply";
 import { IntakeService } from "./intake.service";
 
 @Controller("orders")
 export class IntakeController {
   constructor(private readonly intake: IntakeService) {}
 
+  // Without `@Reply`: a receipt needs no encoding, and an interceptor slows the busiest route.
   @Post()
-  @Reply(orderReceiptSchema, 201)
+  @ApiCreatedResponse({ standardSchema: orderReceiptSchema })
   @ApiOkResponse({ description: "A replay", standardSchema: orderReceiptSchema })
   async receive(
     @CurrentUser() caller: Caller,
     @Body({ schema: orderUploadSchema }) order: OrderUpload,
     @Res({ passthrough: true }) response: Response,
   ): Promise<OrderReceipt> {
-    const { receipt, isReplay } = await this.intake.receive(caller, order);
+    const { stored, isReplay } = await this.intake.receive(caller, order);
     if (isReplay) response.status(200);
-    return receipt;
+    return { id: stored.id, status: stored.status, sentAt: stored.sentAt };
   }
 }

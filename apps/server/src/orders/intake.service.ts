@@ -2,7 +2,6 @@ import { Injectable } from "@nestjs/common";
 import {
   type Instant,
   type Order,
-  type OrderReceipt,
   type OrderUpload,
   orderContent,
   orderReference,
@@ -14,12 +13,12 @@ import { z } from "zod";
 import type { Caller } from "../common/access";
 import { ApiError } from "../common/api-error";
 import { keepAsHidden, recordVisits } from "../customers/visits";
+import { Batcher } from "../db/batcher";
 import { Database, type Orm } from "../db/database";
 import { violatedIndex } from "../db/failures";
 import { customers, orderLines, orders, products } from "../db/schema";
 import { bulkInsert, isAnyOf, queryRows } from "../db/sql";
 import { notAfter } from "../sync/stamps";
-import { Batcher } from "./batcher";
 import { type Catalogue, type Listed, judgeOrder } from "./judge-order";
 import { withLines } from "./order-lines";
 
@@ -28,15 +27,15 @@ interface Delivery {
   order: OrderUpload;
 }
 
-export interface Outcome {
-  receipt: OrderReceipt;
+interface Outcome {
+  stored: Order;
   isReplay: boolean;
 }
 
 type NewOrder = Order & typeof orders.$inferInsert;
 
-/** One batch is judged here while the database works on the others. */
-const MOST = { inBatch: 32, batches: 3 };
+/** One batch is judged here while the database works on the other. */
+const MOST = { inBatch: 32, batches: 2 };
 
 /** Orders that arrive together share a transaction, and so a wait for the disk. */
 @Injectable()
@@ -90,7 +89,7 @@ async function takeIn(
     };
     known.set(order.id, received);
     fresh.push(received);
-    return { receipt: received, isReplay: false };
+    return { stored: received, isReplay: false };
   });
 
   if (fresh.length > 0) await store(tx, stamp, fresh);
@@ -103,8 +102,7 @@ async function takeIn(
 
 function replay(stored: Order, caller: Caller, order: OrderUpload): Outcome | ApiError {
   const isOwn = stored.userId === caller.id;
-  if (isOwn && orderContent(stored) === orderContent(order))
-    return { receipt: stored, isReplay: true };
+  if (isOwn && orderContent(stored) === orderContent(order)) return { stored, isReplay: true };
   return new ApiError(
     409,
     "id_conflict",
@@ -150,10 +148,11 @@ async function listedProducts(tx: Orm, uploads: OrderUpload[]): Promise<Catalogu
 async function store(tx: Orm, stamp: Instant, fresh: NewOrder[]): Promise<void> {
   const headers = fresh.map(({ lines, ...header }) => header);
   const lines = fresh.flatMap((order) =>
-    order.lines.map((line, position) => ({ ...line, orderId: order.id, position })),
+    order.lines.map((line, position) => ({ orderId: order.id, position, ...line })),
   );
   const visits = fresh.map(({ customerId, queuedAt }) => ({ customerId, at: queuedAt }));
-  await tx.execute(bulkInsert(orders, headers));
-  await tx.execute(bulkInsert(orderLines, lines));
+  await tx.execute(
+    sql`with headers as (${bulkInsert(orders, headers)}) ${bulkInsert(orderLines, lines)}`,
+  );
   await recordVisits(tx, stamp, visits);
 }

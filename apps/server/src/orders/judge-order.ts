@@ -43,11 +43,12 @@ export function judgeOrder(
   return { lines, flags: [...flagsOfOrder(order, caller, customer), ...lineFlags] };
 }
 
-const named = (line: LineUpload, listed: Listed | undefined): OrderLine => ({
-  ...line,
-  sku: line.sku ?? listed?.sku ?? line.productId,
-  name: line.name ?? listed?.name ?? "Unknown product",
-});
+/** Tablets send both, so a line is seldom copied. */
+function named(line: LineUpload, listed: Listed | undefined): OrderLine {
+  if (line.sku && line.name) return line as OrderLine;
+  const { sku = listed?.sku ?? line.productId, name = listed?.name ?? "Unknown product" } = line;
+  return { ...line, sku, name };
+}
 
 function refusal(
   code: "invalid_order" | "product_unavailable",

@@ -9,7 +9,9 @@ import { companySettings } from "../settings/company-settings";
 const forCustomers = (condition: SQL | undefined): SQL =>
   sql`${orders.customerId} in (select ${customers.id} from ${customers} where ${condition ?? sql`true`})`;
 
-/** A reference is the start of an id, so the orders that have it lie together in the primary key. */
+/**
+ * A reference is the start of an id, so the orders that have it lie together in the primary key.
+ */
 function hasReference(search: string): SQL | undefined {
   if (!/^[\da-f]{4}(-?[\da-f]{0,4})?$/i.test(search)) return undefined;
   const start = search.replace("-", "");

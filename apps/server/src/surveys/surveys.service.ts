@@ -81,7 +81,9 @@ export class SurveysService implements Records<OfficeSurvey, Input> {
   }
 }
 
-/** Answers are kept by their question's id, and would lose their meaning with it or with its type. */
+/**
+ * Answers are kept by their question's id, and would lose their meaning with it or with its type.
+ */
 function checkStillAsked(before: SurveyQuestion[], after: SurveyQuestion[]): void {
   const lost = before.find(
     (old) => !after.some(({ id, type }) => id === old.id && type === old.type),

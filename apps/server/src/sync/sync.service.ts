@@ -36,8 +36,9 @@ export class SyncService {
   constructor(private readonly database: Database) {}
 
   /**
-   * One page, as JSON. Rows go out in the order of their change stamps, with no upper bound. One that
-   * changes during the pull moves to the end, and comes again next time, since it lies past the cursor.
+   * One page, as JSON. Rows go out in the order of their change stamps, with no upper bound. One
+   * that changes during the pull moves to the end, and comes again next time, since it lies past
+   * the cursor.
    */
   async page(caller: Caller, query: SyncQuery): Promise<string> {
     const position = query.page ? fromPageToken(query.page) : await this.begin(caller, query);

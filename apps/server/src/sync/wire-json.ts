@@ -13,7 +13,9 @@ function wireValue(column: PgColumn): SQLWrapper {
   return type.startsWith("timestamp") ? instantText(column) : column;
 }
 
-/** A row as JSON with exactly the fields of `schema`: its columns of those names, or else `others`. */
+/**
+ * A row as JSON with exactly the fields of `schema`: its columns of those names, or else `others`.
+ */
 export function wireJson(
   table: PgTable,
   schema: z.ZodObject,

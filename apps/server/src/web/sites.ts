@@ -1,6 +1,6 @@
 import { join } from "node:path";
 
-import express, { type RequestHandler, type Response, Router } from "express";
+import express, { type Express, type RequestHandler, type Response } from "express";
 
 /** Files whose names hold a hash of their content. */
 const NEVER_CHANGES = /[\\/](_next|_expo)[\\/]static[\\/]|[.-][\da-f]{32}(@\dx)?\.\w+$/;
@@ -20,10 +20,10 @@ function fallback(root: string, page: string, status: number): RequestHandler {
   };
 }
 
-/** The admin panel and the tablet app's browser build, from their folders under `root`. */
-export function sites(root: string): Router {
+/** Serves the admin panel and the tablet app's browser build, from their folders under `root`. */
+export function serveSites(server: Express, root: string): void {
   const [admin, app] = [join(root, "admin"), join(root, "app")];
-  return Router()
+  server
     .get("/", (_request, response) => response.redirect("/admin/"))
     .use("/admin", express.static(admin, { setHeaders }), fallback(admin, "404.html", 404))
     .use("/app", express.static(app, { setHeaders }), fallback(app, "index.html", 200));

@@ -65,7 +65,9 @@ const ROUTES = {
   ],
 };
 
-/** By caller: no token, a made-up one, a disabled user, another territory's rep, an admin, the rep. */
+/**
+ * By caller: no token, a made-up one, a disabled user, another territory's rep, an admin, the rep.
+ */
 const EXPECTED = {
   anyone: ["in", "in", "in", "in", "in", "in"],
   signedIn: [401, 401, 401, "in", "in", "in"],

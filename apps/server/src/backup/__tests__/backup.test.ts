@@ -51,7 +51,7 @@ describeServer("backup and restore", (t) => {
 
   it("brings back the company as it was, under a new epoch each time", async () => {
     const epochs = new Set([saved.epoch]);
-    for (const _time of [1, 2]) {
+    for (let time = 0; time < 2; time++) {
       await restoreBackup(t.database, path("whole"), true);
       epochs.add((await t.rep.pull(later.cursor)).epoch);
     }

@@ -20,16 +20,25 @@ afterAll(async () => {
   await removeStorage(storage);
 });
 
-it("has the write-ahead log on the disk before a commit returns", async () => {
-  const synced = [];
+async function inodesFlushedBy(statement) {
+  const inodes = [];
   const fsync = vi
     .spyOn(fs, "fsyncSync")
-    .mockImplementation((file) => synced.push(fs.fstatSync(file).ino));
-  await pglite.exec("insert into future_edits values ('durable')");
+    .mockImplementation((file) => inodes.push(fs.fstatSync(file).ino));
+  await pglite.exec(statement);
   fsync.mockRestore();
+  return inodes;
+}
 
+it("has the write-ahead log on the disk before a commit returns", async () => {
+  const [flushed] = await inodesFlushedBy("insert into future_edits values ('durable')");
   const log = join(databaseFolder(storage.DATA_DIR), "pg_wal");
-  expect(fs.readdirSync(log).map((name) => fs.statSync(join(log, name)).ino)).toContain(synced[0]);
+  expect(fs.readdirSync(log).map((name) => fs.statSync(join(log, name)).ino)).toContain(flushed);
+});
+
+it("flushes folders too, so that new files keep their names", async () => {
+  const folder = fs.statSync(join(databaseFolder(storage.DATA_DIR), "pg_xact"));
+  expect(await inodesFlushedBy("checkpoint")).toContain(folder.ino);
 });
 
 it("vacuums and analyses the tables that have changed, and no others", async () => {
@@ -49,9 +58,11 @@ it("lets one process at a time hold a data folder, however long its path", async
   await expect(lockFolder(folder)).rejects.toThrow(FolderInUse);
   await lock.release();
 
-  const comers = await Promise.allSettled(Array.from({ length: 5 }, () => lockFolder(folder)));
-  const holders = comers.filter(({ status }) => status === "fulfilled");
-  expect(holders.length).toBeLessThanOrEqual(1);
-  await holders[0]?.value.release();
+  for (let round = 0; round < 50; round++) {
+    const comers = await Promise.allSettled(Array.from({ length: 5 }, () => lockFolder(folder)));
+    const holders = comers.filter(({ status }) => status === "fulfilled");
+    expect(holders.length).toBeLessThanOrEqual(1);
+    await holders[0]?.value.release();
+  }
   await (await lockFolder(folder)).release();
 });

@@ -14,5 +14,7 @@ export const bytes = customType<{ data: Buffer; driverData: Uint8Array }>({
   fromDriver: (data) => Buffer.from(data.buffer, data.byteOffset, data.byteLength),
 });
 
-/** Tablets pull by this column: set it to the stamp of `Database.write` whenever the row changes. */
+/**
+ * Tablets pull by this column: set it to the stamp of `Database.write` whenever the row changes.
+ */
 export const synced = { changedAt: instant().notNull() };

@@ -1,6 +1,6 @@
 import { expect, it, vi } from "vitest";
 
-import { DatabaseUnreachable } from "../../db/failures";
+import { DatabaseUnreachable } from "../failures";
 import { Batcher } from "../batcher";
 
 const addAll = (batcher, jobs) => Promise.allSettled(jobs.map((job) => batcher.add(job)));

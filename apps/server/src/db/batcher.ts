@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 
-import { isUnavailable } from "../db/failures";
+import { isUnavailable } from "./failures";
 
 interface Waiting<Job, Result> {
   job: Job;
