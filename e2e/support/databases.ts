@@ -18,22 +18,22 @@ export interface Storage {
   DATABASE_URL?: string;
 }
 
-export async function runSql<Row extends object>(url: string, statement: string): Promise<Row[]> {
-  const client = new pg.Client(url);
+async function administer(statement: string): Promise<void> {
+  const client = new pg.Client(serverUrl);
   await client.connect();
-  return (await client.query<Row>(statement).finally(() => client.end())).rows;
+  await client.query(statement).finally(() => client.end());
 }
 
 export async function createStorage(kind: DatabaseKind): Promise<Storage> {
   const DATA_DIR = await mkdtemp(join(tmpdir(), "sales-crm-"));
   if (kind === "embedded") return { DATA_DIR };
   const name = `sales_crm_${randomUUID().replaceAll("-", "")}`;
-  await runSql(serverUrl!, `create database ${name}`);
+  await administer(`create database ${name}`);
   return { DATA_DIR, DATABASE_URL: Object.assign(new URL(serverUrl!), { pathname: name }).href };
 }
 
 export async function removeStorage({ DATA_DIR, DATABASE_URL }: Storage): Promise<void> {
   await rm(DATA_DIR, { recursive: true, force: true });
   if (!DATABASE_URL) return;
-  await runSql(serverUrl!, `drop database if exists ${new URL(DATABASE_URL).pathname.slice(1)}`);
+  await administer(`drop database if exists ${new URL(DATABASE_URL).pathname.slice(1)}`);
 }

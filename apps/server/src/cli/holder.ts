@@ -16,7 +16,10 @@ type Request = { copyTo: string } | { email: string; password: string };
 
 export function answerCommands(embedded: EmbeddedDriver, database: Database): void {
   async function answer(socket: Socket): Promise<void> {
-    const [line] = (await once(createInterface(socket), "line")) as [string];
+    const lines = createInterface(socket);
+    const [line] = (await once(lines, "line")) as [string];
+    // Left open, it would raise the error of a command that is interrupted, and end the server.
+    lines.close();
     const request = JSON.parse(line) as Request;
     if ("copyTo" in request) await embedded.copyTo(request.copyTo);
     else await resetPassword(database, request.email, request.password);

@@ -41,7 +41,7 @@ async function viaShortPath<Result>(
 }
 
 async function tryToConnect(path: string): Promise<Socket | undefined> {
-  const socket = connect(path);
+  const socket = connect(path).on("error", () => {});
   try {
     await once(socket, "connect");
     return socket;

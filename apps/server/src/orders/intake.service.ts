@@ -51,10 +51,8 @@ export class IntakeService {
 
   receive(caller: Caller, order: OrderUpload): Promise<Outcome> {
     const deliver = () => this.batcher.add({ caller, order });
-    // Another server took this id in the same moment, for another customer: look again.
-    return deliver().catch((error) =>
-      violatedIndex(error) === "orders_pkey" ? deliver() : Promise.reject(error),
-    );
+    // Another batch or server took this id in the same moment, for another customer: look again.
+    return deliver().catch((error) => (violatedIndex(error) ? deliver() : Promise.reject(error)));
   }
 }
 
