@@ -1,5 +1,5 @@
 import type { LineType } from "@sales-crm/domain";
-import { type ReactNode, memo, useCallback, useDeferredValue, useRef, useState } from "react";
+import { type ReactNode, memo, useCallback, useRef, useState } from "react";
 import { StyleSheet, type TextInput, View } from "react-native";
 
 import { Button, EmptyState, SearchField, type Segment, SegmentedControl } from "@/components/ui";
@@ -39,8 +39,8 @@ export const CataloguePane = memo(function CataloguePane({
   const [lineType, setLineType] = useState<LineType>("sale");
   const [shelf, setShelf] = useState<Shelf>(() => (usualProducts(pad).length ? "usual" : "all"));
   const [typed, setTyped] = useState("");
-  // On a slow tablet the letters keep up with the finger, and the results follow.
-  const search = useDeferredValue(typed.trim());
+  // Not deferred: FlashList changes its own state while rendering, and crashes if React abandons that.
+  const search = typed.trim();
   const products = useListedProducts(pad, shelf, search);
 
   const choose = useCallback((chosen: Shelf) => {

@@ -1,5 +1,5 @@
 import type { Quantity } from "@sales-crm/domain";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { type Control, useController } from "react-hook-form";
 import { TextInput } from "react-native";
 
@@ -37,26 +37,39 @@ export function FigureField({
   const palette = usePalette();
   const { field, fieldState } = useController({ control, name });
   const accent = palette[fieldState.invalid ? "red" : tone];
+  const [typing, setTyping] = useState(false);
+  // Until a key is typed the figure is only a placeholder, so that the first key replaces it.
+  // Selecting it instead happens a moment after the focus, and swallows a quick first digit.
+  const standingIn = current && !typing;
   return (
     <Field label={LABELS[name]} error={fieldState.error?.message} style={styles.field}>
       <TextInput
         ref={field.ref}
         aria-label={LABELS[name]}
         aria-invalid={fieldState.invalid}
-        value={field.value}
+        value={standingIn ? "" : field.value}
+        placeholder={field.value}
+        placeholderTextColor={palette.text}
+        caretHidden={standingIn}
         autoFocus={current}
-        selectTextOnFocus
         inputMode="none"
         autoComplete="off"
         maxFontSizeMultiplier={1.5}
         submitBehavior="submit"
         onChangeText={(text) => {
           field.onChange(text);
+          setTyping(true);
           onTyped();
         }}
-        onFocus={onFocus}
+        onFocus={() => {
+          setTyping(false);
+          onFocus();
+        }}
         onSubmitEditing={onEnter}
-        onKeyPress={({ nativeEvent }) => nativeEvent.key === "Escape" && onEscape()}
+        onKeyPress={({ nativeEvent: { key } }) => {
+          if (key === "Escape") onEscape();
+          if (key === "Backspace" && standingIn) field.onChange("0");
+        }}
         style={[
           styles.figure,
           current && { borderColor: accent.fill, backgroundColor: accent.tint },
