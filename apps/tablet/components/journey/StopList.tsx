@@ -51,6 +51,8 @@ export function StopList({ day, today, stops, diary, scroller }: StopListProps):
         rowGap={space.sm}
         customHandle
         dragActivationDelay={0}
+        // A touch on a handle is always a drag, however quickly the finger sets off.
+        dragActivationFailOffset={Infinity}
         overDrag="vertical"
         activeItemScale={1.02}
         inactiveItemOpacity={1}
