@@ -89,7 +89,7 @@ const termsOf = ({ caseSize, casePrice, unitPrice }: Quote) => ({ caseSize, case
 const pricesOf = ({ casePrice, unitPrice }: Quote): string =>
   `${moneyToText(casePrice)} a case and ${moneyToText(unitPrice)} a unit`;
 
-function flagsOfLine(line: OrderLine, listed: Listed | undefined): OrderFlag[] {
+export function flagsOfLine(line: OrderLine, listed: Quote | undefined): OrderFlag[] {
   if (!listed || sameTerms(line, listed)) return [];
   const flags: OrderFlag[] = [];
   const terms = { lineId: line.id, quoted: termsOf(line), list: termsOf(listed) };

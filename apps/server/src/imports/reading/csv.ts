@@ -16,7 +16,7 @@ import {
 } from "./sheet";
 
 /** The ones that we read, by chardet's names. Left to all it knows, it takes a price list for Czech. */
-const ENCODINGS: Record<string, iconv.Encoding> = {
+const ENCODINGS: Record<string, Parameters<typeof iconv.decode>[1]> = {
   "UTF-8": "utf8",
   "UTF-16LE": "utf16le",
   "UTF-16BE": "utf16be",
