@@ -101,23 +101,24 @@ export function ColumnChart({
         {/* The whole height of a column answers a tap and a screen reader, however short its bar. */}
         <View style={styles.columns}>
           {columns.map(({ label, description }, index) => (
-            <Pressable
-              key={index}
-              role={onChoose ? "button" : "img"}
-              aria-label={description}
-              tabIndex={onChoose ? 0 : -1}
-              onPress={() => onChoose?.(chosen === index ? null : index)}
-              style={styles.column}
-            >
+            <View key={index} style={styles.column}>
+              <Pressable
+                role={onChoose ? "button" : "img"}
+                aria-label={description}
+                tabIndex={onChoose ? 0 : -1}
+                onPress={() => onChoose?.(chosen === index ? null : index)}
+                style={StyleSheet.absoluteFill}
+              />
               {(columns.length - 1 - index) % labelEvery === 0 && (
                 <Text
+                  aria-hidden
                   maxFontSizeMultiplier={1.2}
                   style={[small, styles.label, labelEvery > 1 && { width: slot * labelEvery }]}
                 >
                   {label}
                 </Text>
               )}
-            </Pressable>
+            </View>
           ))}
         </View>
       </View>
@@ -134,6 +135,6 @@ const styles = StyleSheet.create({
   plot: { position: "absolute", left: 0, right: 0, height: PLOT_HEIGHT, pointerEvents: "none" },
   columns: { flexDirection: "row", marginLeft: TICK_WIDTH },
   column: { flex: 1, alignItems: "center", paddingTop: PLOT_HEIGHT },
-  label: { lineHeight: 16, textAlign: "center" },
+  label: { lineHeight: 16, textAlign: "center", pointerEvents: "none" },
   labelAxis: { marginLeft: TICK_WIDTH, marginTop: space.xs, textAlign: "center" },
 });

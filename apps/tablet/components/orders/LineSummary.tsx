@@ -6,7 +6,7 @@ import { ProductPicture } from "@/components/pictures/ProductPicture";
 import { Pill, Text } from "@/components/ui";
 import { space } from "@/lib/design";
 
-import { NO_CHARGE, lineWorking } from "./wording";
+import { NO_CHARGE, lineDetail } from "./wording";
 
 interface LineSummaryProps {
   line: OrderLine;
@@ -17,7 +17,6 @@ interface LineSummaryProps {
 
 /** A line as it reads in a draft and in a sent order. */
 export function LineSummary({ line, imageUrl, showSku, money }: LineSummaryProps): ReactNode {
-  const working = lineWorking(line, money);
   return (
     <View style={styles.line}>
       <ProductPicture imageUrl={imageUrl} size="thumbnail" style={styles.picture} />
@@ -26,7 +25,7 @@ export function LineSummary({ line, imageUrl, showSku, money }: LineSummaryProps
           {line.name}
         </Text>
         <Text variant="caption" tone="secondary">
-          {showSku ? `${line.sku} · ${working}` : working}
+          {lineDetail(line, showSku, money)}
         </Text>
       </View>
       {line.lineType === "sale" ? (

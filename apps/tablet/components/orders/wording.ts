@@ -12,7 +12,7 @@ export const NO_CHARGE = "No charge";
 type Format = (amount: Money) => string;
 
 /** "2 × £24.00 + 5 × £2.50". Splits alone are named, lest they be read as cases. */
-export function lineWorking(line: OrderLine, money: Format): string {
+function lineWorking(line: OrderLine, money: Format): string {
   if (line.lineType === "distribution") return describeQuantity(line);
   const cases = `${formatCount(line.cases)} × ${money(line.casePrice)}`;
   if (line.splits === 0) return cases;
@@ -20,6 +20,10 @@ export function lineWorking(line: OrderLine, money: Format): string {
     ? `${countOf(line.splits, "split")} × ${money(line.unitPrice)}`
     : `${cases} + ${formatCount(line.splits)} × ${money(line.unitPrice)}`;
 }
+
+/** What stands under a line's name. */
+export const lineDetail = (line: OrderLine, showSku: boolean, money: Format): string =>
+  `${showSku ? `${line.sku} · ` : ""}${lineWorking(line, money)}`;
 
 /** "£24.00 a case of 12, £2.50 each". */
 export const describeTerms = ({ caseSize, casePrice, unitPrice }: Quote, money: Format): string =>

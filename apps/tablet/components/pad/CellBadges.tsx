@@ -1,4 +1,4 @@
-import { type OrderLine, type Quantity, describeQuantity } from "@sales-crm/domain";
+import { type OrderLine, type Quantity } from "@sales-crm/domain";
 import type { ReactNode } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
@@ -22,14 +22,15 @@ export function LastQuantity({
   style,
 }: LastQuantityProps): ReactNode {
   const styles = useStyles();
+  const label = `Last ${shortQuantity(quantity)}`;
   return (
     <Touchable
-      aria-label={`Same as last time: ${describeQuantity(quantity)} of ${productName}`}
+      aria-label={`${label}: the same again of ${productName}`}
       onPress={onPress}
       style={[styles.target, style]}
     >
       <View style={styles.ground}>
-        <Pill tone="blue" label={`Last ${shortQuantity(quantity)}`} />
+        <Pill tone="blue" label={label} />
       </View>
     </Touchable>
   );

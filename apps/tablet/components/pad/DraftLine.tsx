@@ -1,10 +1,10 @@
-import { type LineType, type OrderLine, describeQuantity, inWholeCases } from "@sales-crm/domain";
+import { type LineType, type OrderLine, inWholeCases } from "@sales-crm/domain";
 import { type LineConcern, lineConcern } from "@sales-crm/offline";
 import { type ReactNode, memo } from "react";
 import { View } from "react-native";
 
 import { LineSummary } from "@/components/orders/LineSummary";
-import { NO_CHARGE, describeTerms } from "@/components/orders/wording";
+import { NO_CHARGE, describeTerms, lineDetail } from "@/components/orders/wording";
 import { Button, Text, Touchable } from "@/components/ui";
 import { radius, space, themedStyles, usePalette } from "@/lib/design";
 import { useLine } from "@/stores/draft";
@@ -28,17 +28,18 @@ export const DraftLine = memo(function DraftLine({
   const line = useLine(store, productId, lineType);
   if (!line) return null;
   const concern = lineConcern(line, catalogue, store.draft.refusal);
+  const showSku = catalogue.sharesName(productId) || concern?.kind === "withdrawn";
   const charge = lineType === "sale" ? money(line.lineTotal) : NO_CHARGE;
   return (
     <View role="group" aria-label={`${line.name}, ${lineType} line`} style={styles.line}>
       <Touchable
-        aria-label={`Change ${line.name}: ${describeQuantity(line)}, ${charge}`}
+        aria-label={`Change ${line.name}, ${lineDetail(line, showSku, money)}, ${charge}`}
         onPress={() => pad.openKeypad({ line })}
       >
         <LineSummary
           line={line}
           imageUrl={catalogue.find(productId)?.imageUrl ?? null}
-          showSku={catalogue.sharesName(productId) || concern?.kind === "withdrawn"}
+          showSku={showSku}
           money={money}
         />
       </Touchable>
