@@ -67,3 +67,21 @@ export async function sendOrder(page: Page): Promise<string> {
 
 /** From the order view, back to where the pad was opened. */
 export const leaveOrder = (page: Page): Promise<void> => button(page, "Done").click();
+
+/** The cells of the grid or the list that are drawn; or one product's. */
+export const productCells = (page: Page, product?: { name: string; sku: string }): Locator =>
+  page
+    .getByTestId("products")
+    .getByRole("group", product && { name: `${product.name}, ${product.sku}` });
+
+/** A product's figure between minus and plus, which opens the keypad. */
+export const figure = (page: Page, productName: string, unit = "cases"): Locator =>
+  page.getByRole("button", { name: `type the ${unit} of ${productName}` });
+
+export const scrollProducts = (page: Page, pixels: number): Promise<void> =>
+  page.getByTestId("products").evaluate((list, top) => {
+    const scroller = [list, ...list.querySelectorAll("div")].find(
+      (element) => element.scrollHeight > element.clientHeight + 100,
+    );
+    scroller!.scrollTop = top;
+  }, pixels);

@@ -54,7 +54,10 @@ export async function confirmOrder(page: Page, text: string): Promise<void> {
 /** Types into text fields, by their exact labels. */
 export async function fillIn(scope: Page | Locator, values: Record<string, string>): Promise<void> {
   for (const [label, value] of Object.entries(values)) {
-    await scope.getByLabel(label, { exact: true }).fill(value);
+    await scope
+      .getByLabel(label, { exact: true })
+      .locator("xpath=self::input|self::textarea")
+      .fill(value);
   }
 }
 

@@ -1,6 +1,7 @@
 import type { Customer, Product } from "@sales-crm/domain";
 import { type Locator, type Page, expect } from "@playwright/test";
 
+import type { Company } from "./company";
 import { addCase, button, choice, openPad, sendOrder } from "./pad";
 import type { Tablet } from "./tablet-browser";
 
@@ -53,3 +54,10 @@ export const answer = (page: Page, label: string): Promise<void> =>
 /** A card of the Outbox, by any of its text. */
 export const outboxItem = (page: Page, text: string | RegExp): Locator =>
   page.getByRole("group").filter({ hasText: text });
+
+/** From Sign-in to the order pad of the company's first customer. */
+export async function signInToPad(tablet: Tablet, { rep, customers }: Company): Promise<void> {
+  await tablet.signIn(rep);
+  await tablet.openCustomer(customers[0]!.name);
+  await openPad(tablet.page);
+}
