@@ -111,16 +111,27 @@ async function runRound(world: World, { tablet }: Rep, fates: Fate[]): Promise<v
   await meanwhile;
 }
 
-/** Twice round: each tablet delivers its own work, then takes in that of the others. */
+const MOST_TURNS = 8;
+
+/** The tablets sync in turn until none sends anything, since one's upload can free another's. */
 async function settle({ reps }: World): Promise<void> {
-  for (let turn = 0; turn < 2; turn++) {
+  for (let turn = 0; turn < MOST_TURNS; turn++) {
+    let quiet = true;
     for (const { tablet } of reps) {
+      const earlierRequests = tablet.network.requests.length;
       await tablet.sync();
       if (tablet.engine.sync.status.unauthorised) {
         await tablet.signIn();
         await tablet.sync();
       }
       assert.equal(tablet.engine.sync.status.lastError, null);
+      const sent = tablet.network.requests
+        .slice(earlierRequests)
+        .some(({ method }) => method === "POST");
+      const outbox = await tablet.engine.outbox.list();
+      if (sent || outbox.some(({ refusal, heldBack }) => !refusal && !heldBack)) quiet = false;
     }
+    if (quiet) return;
   }
+  assert.fail("The tablets never stop sending");
 }
