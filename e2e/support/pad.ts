@@ -65,9 +65,6 @@ export async function sendOrder(page: Page): Promise<string> {
   return page.url().slice(-36);
 }
 
-/** From the order view, back to where the pad was opened. */
-export const leaveOrder = (page: Page): Promise<void> => button(page, "Done").click();
-
 /** The cells of the grid or the list that are drawn; or one product's. */
 export const productCells = (page: Page, product?: { name: string; sku: string }): Locator =>
   page

@@ -5,7 +5,7 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import { Pill, Touchable } from "@/components/ui";
 import { TOUCH_TARGET, radius, themedStyles } from "@/lib/design";
 
-import { lineTypeTones, shortQuantity } from "./wording";
+import { lineTypeTones, otherLineLabel, shortQuantity } from "./wording";
 
 interface LastQuantityProps {
   productName: string;
@@ -39,10 +39,9 @@ export function LastQuantity({
 /** Says that the product also has a line of the type that is not being entered. */
 export function OtherLine({ line }: { line: OrderLine }): ReactNode {
   const styles = useStyles();
-  const label = `+${shortQuantity(line)} ${line.lineType === "sale" ? "sale" : "dist."}`;
   return (
     <View style={styles.ground}>
-      <Pill tone={lineTypeTones[line.lineType]} label={label} />
+      <Pill tone={lineTypeTones[line.lineType]} label={otherLineLabel(line)} />
     </View>
   );
 }

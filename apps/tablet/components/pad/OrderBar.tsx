@@ -40,7 +40,7 @@ function PinnedTotal({ pad, onOpen }: { pad: Pad; onOpen: (startAt?: OrderLine) 
       <DraftAlert review={review} onShowLine={onOpen} />
       <View style={styles.row}>
         <Touchable
-          aria-label={`View order: ${count}, ${total}`}
+          aria-label={`View order: ${total}, ${count}`}
           onPress={() => onOpen()}
           style={styles.opener}
         >
@@ -55,8 +55,8 @@ function PinnedTotal({ pad, onOpen }: { pad: Pad; onOpen: (startAt?: OrderLine) 
               {count}
             </Text>
           </View>
-          {!narrow && <SaveState store={store} />}
         </Touchable>
+        {!narrow && <SaveState store={store} />}
         {!narrow && <SaveButton store={store} />}
         <View style={!narrow && styles.send}>
           <SendButton store={store} blocked={review.blocker !== null} />

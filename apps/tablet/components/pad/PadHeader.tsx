@@ -24,7 +24,7 @@ export const PadHeader = memo(function PadHeader({
   const { lastOrder } = pad.habits;
   const last =
     lastOrder &&
-    `last order ${describeDay(localDay(new Date(lastOrder.queuedAt)), today)}, ${pad.money(lastOrder.total)}`;
+    `Last order: ${describeDay(localDay(new Date(lastOrder.queuedAt)), today)}, ${pad.money(lastOrder.total)}`;
   return (
     <>
       <Header

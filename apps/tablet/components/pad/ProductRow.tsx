@@ -9,7 +9,7 @@ import { TOUCH_TARGET, space, themedStyles } from "@/lib/design";
 import { LastQuantity, OtherLine } from "./CellBadges";
 import { Stepper } from "./Stepper";
 import { type ProductCellProps, useProductLine } from "./use-product-line";
-import { packSize } from "./wording";
+import { otherLineLabel, packSize } from "./wording";
 
 interface ProductRowProps extends ProductCellProps {
   /** Too narrow for columns: the steppers go below the name. */
@@ -51,7 +51,7 @@ export const ProductRow = memo(function ProductRow(props: ProductRowProps): Reac
       style={[styles.row, stacked && styles.stacked, line && styles.ordered]}
     >
       <Touchable
-        aria-label={`Show ${product.name}`}
+        aria-label={`Show ${product.name}, ${product.sku} · ${detail} ${cell.otherLine ? otherLineLabel(cell.otherLine) : ""}`.trim()}
         onPress={() => pad.showProduct(product)}
         style={styles.product}
       >

@@ -1,4 +1,10 @@
-import { type LineType, type Quantity, countOf, formatCount } from "@sales-crm/domain";
+import {
+  type LineType,
+  type OrderLine,
+  type Quantity,
+  countOf,
+  formatCount,
+} from "@sales-crm/domain";
 
 import type { Tone } from "@/lib/design";
 
@@ -11,6 +17,9 @@ export function shortQuantity({ cases, splits }: Quantity): string {
   if (cases === 0) return splits === 0 ? "0" : countOf(splits, "split");
   return `${formatCount(cases)} cs${splits > 0 ? ` + ${formatCount(splits)}` : ""}`;
 }
+
+export const otherLineLabel = (line: OrderLine): string =>
+  `+${shortQuantity(line)} ${line.lineType === "sale" ? "sale" : "dist."}`;
 
 export const packSize = (caseSize: number): string =>
   caseSize === 1 ? "single" : `case of ${formatCount(caseSize)}`;
