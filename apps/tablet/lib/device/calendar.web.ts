@@ -10,7 +10,7 @@ export const hasAccess = async (): Promise<boolean> => true;
 
 export const askForAccess = async (): Promise<void> => undefined;
 
-export const reconnect = askForAccess;
+export const reconnect = async (): Promise<void> => undefined;
 
 export const readDay = async (): Promise<DiaryEvent[]> => [];
 

@@ -6,9 +6,6 @@ export type OrderStatus = "draft" | "queued" | "sent" | "failed" | "accepted";
 export const receivedStatusSchema = z.enum(["sent", "accepted"]);
 export type ReceivedStatus = z.output<typeof receivedStatusSchema>;
 
-export const isReceived = (status: OrderStatus): status is ReceivedStatus =>
-  status === "sent" || status === "accepted";
-
 const nextStates: Record<OrderStatus, readonly OrderStatus[]> = {
   draft: ["queued"],
   queued: ["sent", "failed"],

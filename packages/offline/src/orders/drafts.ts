@@ -1,6 +1,7 @@
 import {
   type Instant,
   type Money,
+  canMove,
   orderProblems,
   orderTotal,
   orderUploadSchema,
@@ -15,6 +16,7 @@ import { deleteRecord, findRecord } from "../records/store";
 import type { StoredOrder } from "../records/tables";
 import { valid } from "../validate";
 import { type Draft, isBlank } from "./draft";
+import { statusOf } from "./orders";
 
 export interface DraftSummary {
   id: string;
@@ -125,7 +127,8 @@ export class Drafts {
     return this.context.database.write(async (tx) => {
       const order = await findRecord(tx, "orders", orderId);
       const item = await findItem(tx, "order", orderId);
-      if (!order || !item?.refusal || item.refusal.code === "id_conflict") {
+      const editable = order && canMove(statusOf(order.status, item?.refusal), "draft");
+      if (!editable || !item || item.refusal?.code === "id_conflict") {
         throw new RuleError("Only an order that head office refused can be edited.");
       }
       const { id, customerId, createdAt, note, lines } = order;

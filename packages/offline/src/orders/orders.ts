@@ -22,7 +22,7 @@ export interface OrderView extends Omit<StoredOrder, "status"> {
   outboxItem: OutboxItem | null;
 }
 
-const statusOf = (stored: StoredOrder["status"], refused: unknown): SentOrderStatus =>
+export const statusOf = (stored: StoredOrder["status"], refused: unknown): SentOrderStatus =>
   stored === "queued" && refused ? "failed" : stored;
 
 /** Enough to tell a habit from a whim, and few enough that a dropped product fades out. */
