@@ -12,6 +12,8 @@ const build = (...parts) => node("scripts/build.js", ...parts);
 
 const install = () =>
   makeIfStale(join(root, "node_modules"), ["package-lock.json"], () => {
+    // npm calls `prepare` at the end of an install of its own.
+    if (task === "prepare") return;
     announce("Installing packages (a minute or two)");
     // No package needs an install script, and ours would build everything before it is wanted.
     return run("npm", [
@@ -31,6 +33,7 @@ async function cli(command) {
 const tasks = {
   install: async () => {},
   build,
+  prepare: build,
   start: () => cli("start"),
   demo: () => cli("demo"),
   async test() {
