@@ -10,7 +10,10 @@ import { recoverAndSweep } from "./recover";
 export interface StoredPage {
   page: SyncPage;
   state: PullState;
-  /** A recovery needs one more round: to find what the server has lost, or to deliver that. */
+  /**
+   * One more round is needed: by a recovery, to find what the server has lost or to deliver that,
+   * and by a pull that was resumed, which shows the server as it was when it began.
+   */
   unfinished: boolean;
 }
 
@@ -27,6 +30,7 @@ export async function pull(
   };
 
   let state = await database.read(readPullState);
+  const resumed = state.page !== null;
   let pending = request(state);
   for (;;) {
     const reply = await pending;
@@ -59,7 +63,7 @@ export async function pull(
       if (recovers) await recoverAndSweep(tx, userId, page.serverTime);
       await writePullState(tx, next);
     });
-    const unfinished = state.recovering && next.page === null;
+    const unfinished = (state.recovering || resumed) && next.page === null;
     state = next;
     const failure = await afterPage({ page, state, unfinished });
     if (failure || state.page === null) return failure;

@@ -35,7 +35,8 @@ it("a first sync of 100,000 products is cut off: it resumes from its last page",
   network.heal();
   network.requests.length = 0;
   await tablet.sync();
-  expect(network.requests).toHaveLength(51 - 30);
+  // The pages that were left, and then what has changed since the pull began.
+  expect(network.requests).toHaveLength(51 - 30 + 1);
   expect([count(tablet, "products"), tablet.engine.sync.status.ready]).toEqual([100_000, true]);
 });
 
