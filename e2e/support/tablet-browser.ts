@@ -96,8 +96,13 @@ export class Tablet {
   }
 
   /** Waits until the app's own files are stored, so that it can be reloaded offline. */
+  async installed(): Promise<void> {
+    const controlled = () => this.page.evaluate("navigator.serviceWorker.controller !== null");
+    await expect.poll(controlled, { timeout: 60_000 }).toBe(true);
+  }
+
   async goOffline(): Promise<void> {
-    await this.page.waitForFunction("navigator.serviceWorker.controller !== null");
+    await this.installed();
     await this.context.setOffline((this.offline = true));
   }
 

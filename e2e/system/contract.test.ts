@@ -190,7 +190,7 @@ describe.each(["fake", ...databaseKinds])("the %s server", (kind) => {
   describe("other work", () => {
     it("creates a customer once, in the rep's territory, unless its code is taken", async () => {
       const created = aCustomer({ territoryId: south.id });
-      for (const _try of [1, 2])
+      for (let tries = 0; tries < 2; tries++)
         expect((await post("/customers", created)).body).toEqual({ id: created.id });
       expect(
         (await office.customersIn(north.id)).filter(({ id }) => id === created.id),
