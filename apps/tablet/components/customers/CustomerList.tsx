@@ -1,10 +1,10 @@
 import { type Customer, customerAddress } from "@sales-crm/domain";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { type ReactNode, useEffect, useMemo, useRef } from "react";
 import { StyleSheet } from "react-native";
 
-import { Card, EmptyState, Pill, Row, Skeleton } from "@/components/ui";
+import { Card, EmptyState, List, Pill, Row, Skeleton } from "@/components/ui";
 import { useEngine } from "@/lib/engine";
 
 const PAGE_SIZE = 50;
@@ -54,12 +54,10 @@ export function CustomerList({ query, onChoose }: CustomerListProps): ReactNode 
   }
   return (
     <Card flush style={styles.card}>
-      <FlashList
+      <List
         ref={list}
         data={customers}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => void fetchNextPage({ cancelRefetch: false })}
         onEndReachedThreshold={2}
         renderItem={({ item, index }) => (

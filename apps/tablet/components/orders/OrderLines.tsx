@@ -1,10 +1,9 @@
 import type { OrderLine } from "@sales-crm/domain";
 import { LINE_REFUSED, type OrderView, wasRefused } from "@sales-crm/offline";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
-import { Notice } from "@/components/ui";
+import { List, Notice } from "@/components/ui";
 import { useCatalogue } from "@/lib/catalogue";
 import { space, themedStyles } from "@/lib/design";
 import { useMoney } from "@/lib/engine";
@@ -33,7 +32,7 @@ export function OrderLines({ order }: { order: OrderView }): ReactNode {
     </View>
   );
   return (
-    <FlashList
+    <List
       tabIndex={0}
       data={rows}
       getItemType={rowType}

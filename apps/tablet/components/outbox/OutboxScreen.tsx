@@ -1,9 +1,8 @@
 import { formatCount } from "@sales-crm/domain";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button, EmptyState, Header, Screen, Skeleton, Text } from "@/components/ui";
+import { Button, EmptyState, Header, List, Screen, Skeleton, Text } from "@/components/ui";
 import { space } from "@/lib/design";
 import { useEngine, useOutboxCounts } from "@/lib/engine";
 import { useScreenQuery } from "@/lib/screen-query";
@@ -72,11 +71,10 @@ export function OutboxScreen(): ReactNode {
           message="What you do without a signal waits here, and goes by itself."
         />
       ) : (
-        <FlashList
+        <List
           data={rows}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={renderRow}
         />
       )}

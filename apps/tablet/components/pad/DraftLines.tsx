@@ -1,5 +1,5 @@
 import type { OrderLine } from "@sales-crm/domain";
-import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
 import {
   type ReactNode,
   type Ref,
@@ -19,7 +19,7 @@ import {
   inSections,
   rowType,
 } from "@/components/orders/sections";
-import { Icon, Text } from "@/components/ui";
+import { Icon, List, Text } from "@/components/ui";
 import { space } from "@/lib/design";
 import { useDraft } from "@/stores/draft";
 
@@ -42,8 +42,6 @@ const sameLines = (a: readonly OrderLine[], b: readonly OrderLine[]): boolean =>
 
 const indexOf = (rows: readonly OrderRow[], { id }: OrderLine): number =>
   rows.findIndex((row) => row !== DISTRIBUTION_HEADING && row.id === id);
-
-const NO_ANCHORING = { disabled: true };
 
 /** Redrawn only when a line comes or goes: each row follows its own quantity. */
 export const DraftLines = memo(function DraftLines({
@@ -96,15 +94,13 @@ export const DraftLines = memo(function DraftLines({
     );
   }
   return (
-    <FlashList
+    <List
       ref={list}
       testID="order-lines"
       data={rows}
       renderItem={renderItem}
       getItemType={rowType}
       initialScrollIndex={startAt && Math.max(0, indexOf(rows, startAt))}
-      maintainVisibleContentPosition={NO_ANCHORING}
-      keyboardShouldPersistTaps="handled"
     />
   );
 });

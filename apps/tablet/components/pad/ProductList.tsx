@@ -1,17 +1,9 @@
 import type { LineType, Product } from "@sales-crm/domain";
-import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import {
-  type ComponentProps,
-  type ReactNode,
-  memo,
-  useCallback,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from "react";
+import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
+import { type ReactNode, memo, useCallback, useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Card } from "@/components/ui";
+import { Card, List, type ListProps } from "@/components/ui";
 
 import { CARD_GAP } from "./layout";
 import type { Pad } from "./pad";
@@ -28,8 +20,6 @@ interface ProductListProps {
   columns: number | null;
   compact: boolean;
 }
-
-const NO_ANCHORING = { disabled: true };
 
 export const ProductList = memo(function ProductList({
   pad,
@@ -74,8 +64,6 @@ export const ProductList = memo(function ProductList({
       numColumns={columns ?? 1}
       renderItem={renderItem}
       onScroll={notePlace}
-      maintainVisibleContentPosition={NO_ANCHORING}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={columns ? styles.cards : undefined}
     />
   );
@@ -90,12 +78,9 @@ export const ProductList = memo(function ProductList({
 });
 
 /** Reads `startAt` once: FlashList would go back to an initial index that changed under it. */
-function PlacedList({
-  startAt,
-  ...props
-}: ComponentProps<typeof FlashList<Product>> & { startAt: number }): ReactNode {
+function PlacedList({ startAt, ...props }: ListProps<Product> & { startAt: number }): ReactNode {
   const [initialIndex] = useState(startAt > 0 ? startAt : undefined);
-  return <FlashList {...props} initialScrollIndex={initialIndex} />;
+  return <List {...props} initialScrollIndex={initialIndex} />;
 }
 
 const styles = StyleSheet.create({

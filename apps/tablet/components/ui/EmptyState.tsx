@@ -21,7 +21,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
     <View style={styles.place}>
       <IconTile icon={icon} tone={tone} size={64} />
       <View style={styles.words}>
-        <Text variant="section" style={styles.centred}>
+        <Text role="heading" aria-level={2} variant="section" style={styles.centred}>
           {title}
         </Text>
         {message ? (

@@ -9,6 +9,7 @@ export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { IconTile } from "./IconTile";
 export { Input } from "./Input";
+export { List, type ListProps } from "./List";
 export { Notice } from "./Notice";
 export { Pill } from "./Pill";
 export { Row } from "./Row";
