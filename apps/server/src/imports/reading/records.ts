@@ -104,7 +104,14 @@ function columnFor(kind: ImportKind, table: Table, field: string, header: string
     const { message } = parsed.error.issues[0]!;
     return message.startsWith(label) ? message : `${label} ${quoted(cell)}: ${message}`;
   }
-  return { field, label, required, index, read };
+  const repeats = NUMERIC_FIELDS.includes(field);
+  return { field, label, required, index, read: repeats ? onceEach(read) : read };
+}
+
+/** Numbers are the slowest cells to read, and a price list has the same ones over and over. */
+function onceEach(read: Column["read"]): Column["read"] {
+  const known = new Map<Cell, ReturnType<Column["read"]>>();
+  return (cell, fileMark) => known.get(cell) ?? known.set(cell, read(cell, fileMark)).get(cell)!;
 }
 
 /** Looks through the file only once it is asked, which for most files is never. */
