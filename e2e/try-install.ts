@@ -31,9 +31,16 @@ async function serveAndTakeOrder(launch: Launch): Promise<void> {
       const served = await (await fetch(`${server.url}/app/${file}`)).arrayBuffer();
       assert.equal(served.byteLength, statSync(join(app, file)).size);
     }
-    for (const path of ["/admin/", "/app/", "/openapi.json"]) {
-      assert.match(await (await fetch(server.url + path)).text(), /Sales CRM/, path);
+    for (const path of ["/admin/", "/app/"]) {
+      const page = await (await fetch(server.url + path)).text();
+      const script = /<script[^>]* src="([^"]+)"/.exec(page)?.[1];
+      assert.match(
+        (await fetch(server.url + script)).headers.get("content-type")!,
+        /javascript/,
+        path,
+      );
     }
+    assert.match(await (await fetch(`${server.url}/openapi.json`)).text(), /"\/orders"/);
     const company = await createCompany(server);
     const order = sampleOrder(company, 0);
     await company.rep.send(order);
