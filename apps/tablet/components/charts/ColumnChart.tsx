@@ -50,6 +50,8 @@ export function ColumnChart({
   const [width, setWidth] = useState(0);
   const slot = (width - TICK_WIDTH) / columns.length;
   const barWidth = Math.min(slot * 0.64, 56);
+  // The library counts `initialSpacing` twice in a browser, so the axis takes this margin instead.
+  const axisWidth = TICK_WIDTH + (slot - barWidth) / 2;
   const largest = Math.max(1, ...columns.map(({ value }) => value));
   const step = tickStep(largest);
   const sections = Math.ceil(largest / step);
@@ -71,12 +73,12 @@ export function ColumnChart({
                 value,
                 frontColor: palette[chosen === null || chosen === index ? tone : "neutral"].fill,
               }))}
-              width={width - TICK_WIDTH}
+              width={width - axisWidth}
               height={HEIGHT}
               yAxisExtraHeight={HEADROOM}
               barWidth={barWidth}
               spacing={slot - barWidth}
-              initialSpacing={(slot - barWidth) / 2}
+              initialSpacing={0}
               endSpacing={0}
               barBorderTopLeftRadius={4}
               barBorderTopRightRadius={4}
@@ -85,7 +87,7 @@ export function ColumnChart({
               yAxisLabelTexts={Array.from({ length: sections + 1 }, (_, tick) =>
                 formatTick(tick * step),
               )}
-              yAxisLabelWidth={TICK_WIDTH}
+              yAxisLabelWidth={axisWidth}
               yAxisTextStyle={small}
               yAxisThickness={0}
               xAxisColor={palette.outline}
