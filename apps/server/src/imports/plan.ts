@@ -33,7 +33,7 @@ async function storedByKey(
     orm,
     sql`select json_agg(stored) as found from (
       select ${keyColumn} as key, ${sql.join(fields, sql`, `)} from ${table}
-      where ${keyColumn} = any(array(select json_array_elements_text(${JSON.stringify(keys)}::text::json)))
+      where ${keyColumn} in (select json_array_elements_text(${JSON.stringify(keys)}::text::json))
     ) stored`,
   );
   return new Map(result!.found?.map(({ key, ...values }) => [key, values]));
