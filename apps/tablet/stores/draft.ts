@@ -22,6 +22,8 @@ import { toast, toastError } from "./prompts";
 
 interface DraftState {
   draft: Draft;
+  /** The lines as they were when one last came or went, for what does not show their quantities. */
+  roster: readonly OrderLine[];
   /** "saved" only while what is on disk is what is on the screen. */
   storage: "saved" | "saving" | "failed";
   /** Why the last save or Send was not stored. */
@@ -29,6 +31,12 @@ interface DraftState {
   /** It is being sent, discarded or left, and takes no more edits. */
   closed: boolean;
 }
+
+/** "Saving" stays for this long, so that it does not flicker through a run of taps. */
+const STEADY_MS = 300;
+
+const sameLines = (a: readonly OrderLine[], b: readonly OrderLine[]): boolean =>
+  a.length === b.length && a.every((line, index) => line.id === b[index]?.id);
 
 /** The draft on the screen. An edit shows at once and is stored as it is made. */
 export class DraftStore {
@@ -40,6 +48,7 @@ export class DraftStore {
   ) {
     this.state = createStore<DraftState>(() => ({
       draft,
+      roster: draft.lines,
       storage: "saved",
       error: null,
       closed: false,
@@ -117,10 +126,16 @@ export class DraftStore {
 
   /** The engine writes in the order asked, and each save holds the whole draft, so the last decides. */
   private async store(draft: Draft): Promise<void> {
+    const { roster, storage } = this.state.getState();
     // A failure stays on the screen until a save has worked.
-    const failed = this.state.getState().storage === "failed";
-    this.state.setState({ draft, storage: failed ? "failed" : "saving" });
+    const failed = storage === "failed";
+    this.state.setState({
+      draft,
+      roster: sameLines(roster, draft.lines) ? roster : draft.lines,
+      storage: failed ? "failed" : "saving",
+    });
     const error = await this.engine.drafts.save(draft).then(() => null, messageOf);
+    if (!error && !failed) await new Promise((resolve) => setTimeout(resolve, STEADY_MS));
     if (draft === this.draft) this.state.setState({ storage: error ? "failed" : "saved", error });
   }
 

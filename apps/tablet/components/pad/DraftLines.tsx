@@ -37,9 +37,6 @@ interface DraftLinesProps {
   ref?: Ref<DraftLinesHandle>;
 }
 
-const sameLines = (a: readonly OrderLine[], b: readonly OrderLine[]): boolean =>
-  a.length === b.length && a.every((line, index) => line.id === b[index]?.id);
-
 const indexOf = (rows: readonly OrderRow[], { id }: OrderLine): number =>
   rows.findIndex((row) => row !== DISTRIBUTION_HEADING && row.id === id);
 
@@ -50,11 +47,7 @@ export const DraftLines = memo(function DraftLines({
   ref,
 }: DraftLinesProps): ReactNode {
   const list = useRef<FlashListRef<OrderRow>>(null);
-  const known = useRef(pad.store.draft.lines);
-  const lines = useDraft(pad.store, ({ draft }) => {
-    if (!sameLines(known.current, draft.lines)) known.current = draft.lines;
-    return known.current;
-  });
+  const lines = useDraft(pad.store, (state) => state.roster);
   const rows = useMemo(() => inSections(lines), [lines]);
 
   const scrollTo = useCallback(

@@ -1,6 +1,14 @@
 import type { LineType, Product } from "@sales-crm/domain";
 import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
-import { type ReactNode, memo, useCallback, useLayoutEffect, useRef, useState } from "react";
+import {
+  type ReactNode,
+  memo,
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card, List, type ListProps } from "@/components/ui";
@@ -45,13 +53,21 @@ export const ProductList = memo(function ProductList({
   }, [columns]);
 
   const renderItem = useCallback<ListRenderItem<Product>>(
-    ({ item }) =>
-      columns ? (
-        <ProductCard pad={pad} product={item} lineType={lineType} />
-      ) : (
-        <ProductRow pad={pad} product={item} lineType={lineType} stacked={compact} />
-      ),
-    [pad, lineType, columns, compact],
+    ({ item, index }) => (
+      <VisibleFirst
+        product={item}
+        listing={listing}
+        belowTheEdge={index > (list.current?.computeVisibleIndices().endIndex ?? index)}
+        draw={(product) =>
+          columns ? (
+            <ProductCard pad={pad} product={product} lineType={lineType} />
+          ) : (
+            <ProductRow pad={pad} product={product} lineType={lineType} stacked={compact} />
+          )
+        }
+      />
+    ),
+    [pad, listing, lineType, columns, compact],
   );
 
   const flashList = (
@@ -76,6 +92,20 @@ export const ProductList = memo(function ProductList({
     </Card>
   );
 });
+
+interface VisibleFirstProps {
+  product: Product;
+  listing: string;
+  belowTheEdge: boolean;
+  draw: (product: Product) => ReactNode;
+}
+
+/** A new search shows sooner if the cells that wait out of sight catch up after it is painted. */
+function VisibleFirst({ product, listing, belowTheEdge, draw }: VisibleFirstProps): ReactNode {
+  const earlierProduct = useDeferredValue(product);
+  const catchingUp = useDeferredValue(listing) !== listing;
+  return draw(belowTheEdge && catchingUp ? earlierProduct : product);
+}
 
 /** Reads `startAt` once: FlashList would go back to an initial index that changed under it. */
 function PlacedList({ startAt, ...props }: ListProps<Product> & { startAt: number }): ReactNode {

@@ -56,11 +56,8 @@ export const ShelfChips = memo(function ShelfChips({
 
 /** Counts by itself, so that a new line redraws one chip. */
 function OrderedChip({ pad, ...chip }: ComponentProps<typeof Chip> & { pad: Pad }): ReactNode {
-  const count = useDraft(
-    pad.store,
-    ({ draft }) => new Set(draft.lines.map((line) => line.productId)).size,
-  );
-  return <Chip {...chip} count={count} />;
+  const lines = useDraft(pad.store, (state) => state.roster);
+  return <Chip {...chip} count={new Set(lines.map((line) => line.productId)).size} />;
 }
 
 const styles = StyleSheet.create({ chips: { gap: space.sm } });

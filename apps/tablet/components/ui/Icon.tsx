@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactNode } from "react";
+import { type ReactNode, memo } from "react";
 
 import { usePalette } from "@/lib/design";
 
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** Decoration only: whatever holds it carries the name. */
-export function Icon({ name, size = 20, color }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color }: IconProps): ReactNode {
   const palette = usePalette();
   return <Ionicons aria-hidden name={name} size={size} color={color ?? palette.secondary} />;
-}
+});

@@ -62,10 +62,6 @@ export type OrderLine = z.output<typeof orderLineSchema>;
 export const lineUploadSchema = orderLineSchema.partial({ sku: true, name: true });
 export type LineUpload = z.output<typeof lineUploadSchema>;
 
-/** An order has at most one line for each key. */
-export const lineKey = (productId: string, lineType: LineType): string =>
-  `${productId}:${lineType}`;
-
 export function priceLine(
   line: Pick<OrderLine, "lineType" | "cases" | "splits" | "casePrice" | "unitPrice">,
 ): Money {

@@ -1,6 +1,6 @@
 import { limits } from "../limits";
 import { type Money, moneyToText } from "../money";
-import { type LineUpload, lineKey, priceLine, quantityProblem } from "./line";
+import { type LineUpload, priceLine, quantityProblem } from "./line";
 import { TOO_MANY_LINES, orderTotal } from "./order";
 
 export const LINE_NEEDED = "Add at least one line";
@@ -23,17 +23,17 @@ export function orderProblems(order: {
   if (order.lines.length > limits.orderLines) return [{ message: TOO_MANY_LINES }];
 
   const problems: OrderProblem[] = [];
-  const keys = new Set<string>();
+  const products = { sale: new Set<string>(), distribution: new Set<string>() };
   const ids = new Set<string>();
   for (const line of order.lines) {
-    const key = lineKey(line.productId, line.lineType);
+    const ofItsType = products[line.lineType];
     const message =
-      (keys.has(key) ? `This product already has a ${line.lineType} line` : null) ??
+      (ofItsType.has(line.productId) ? `This product already has a ${line.lineType} line` : null) ??
       (ids.has(line.id) ? "Two lines share an id" : null) ??
       quantityProblem(line, line.caseSize) ??
       wrongSum("The line total", line.lineTotal, priceLine(line));
     if (message) problems.push({ message, lineId: line.id });
-    keys.add(key);
+    ofItsType.add(line.productId);
     ids.add(line.id);
   }
 

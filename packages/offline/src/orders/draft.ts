@@ -36,7 +36,7 @@ export const findLine = (
   productId: string,
   lineType: LineType,
 ): OrderLine | undefined =>
-  draft.lines.find((line) => line.productId === productId && line.lineType === lineType);
+  draft.lines.find((line) => line.lineType === lineType && line.productId === productId);
 
 /** A line for nothing yet, at the product's price of today. */
 export function newLine(id: string, product: Product, lineType: LineType): OrderLine {
