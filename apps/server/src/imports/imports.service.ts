@@ -13,8 +13,8 @@ import { Chore } from "../common/chore";
 import { Database } from "../db/database";
 import { territories } from "../db/schema";
 import { enqueueImport, storeDecidedImports } from "./import-queue";
+import { matchColumns } from "./match-columns";
 import { planImport } from "./plan";
-import { matchHeaders } from "./reading/headers";
 import { readRecords } from "./reading/records";
 import { readTable } from "./reading/table";
 
@@ -52,11 +52,12 @@ export class ImportsService implements OnModuleInit, OnModuleDestroy {
 
   columns(kind: ImportKind, file: Buffer): Promise<ImportColumns> {
     return this.inTurn(async () => {
-      const { headers, rows } = await readTable(file, kind);
+      const table = await readTable(file, kind);
+      const { headers, rows } = table;
       const sample = rows
         .slice(0, SAMPLE_ROWS)
         .map(({ cells }) => headers.map((_, index) => String(cells[index] ?? "")));
-      return { headers, columns: matchHeaders(kind, headers), sample };
+      return { headers, columns: await matchColumns(this.database.orm, kind, table), sample };
     });
   }
 
@@ -79,8 +80,8 @@ export class ImportsService implements OnModuleInit, OnModuleDestroy {
   ): Promise<ImportResult> {
     const { columns, territoryId, dryRun, skipProblems, progressId } = options;
     if (territoryId) await this.checkTerritory(territoryId);
-    const read = await readTable(file, kind, columns).then((table) =>
-      readRecords(kind, table, columns ?? matchHeaders(kind, table.headers)),
+    const read = await readTable(file, kind, columns).then(async (table) =>
+      readRecords(kind, table, columns ?? (await matchColumns(this.database.orm, kind, table))),
     );
 
     const total = read.records.length;

@@ -46,6 +46,23 @@ describeServer("imports", (t) => {
     expect(changes.products).toEqual([{ ...product, casePrice: 2600 }]);
   });
 
+  const DESCRIBED = "Code,Description,Pack,Case cost,Unit cost";
+
+  it("takes Description for the name in a price list that has no other, month after month", async () => {
+    const rows = ["D-1,Oats,6,9.00,1.50", "D-2,Rye,6,9.00,1.50", "D-3,Barly,6,9.00,1.50"];
+    expect((await post("products", [DESCRIBED, ...rows])).body.created).toBe(3);
+    await post("products", [DESCRIBED, ...rows.with(2, "D-3,Barley,6,9.50,1.50")]);
+    expect(await stored("D-3")).toMatchObject([{ name: "Barley", description: "" }]);
+  });
+
+  it("never renames products after their descriptions", async () => {
+    await t.office.addProduct({ sku: "N-1", name: "Assam" });
+    await post("products", [DESCRIBED, "N-1,A strong and malty tea,12,26.00,2.50"]);
+    expect(await stored("N-1")).toMatchObject([
+      { name: "Assam", description: "A strong and malty tea", casePrice: "26.00" },
+    ]);
+  });
+
   it("stores nothing of a file with a problem, unless told to skip those rows", async () => {
     const file = [HEADER, "GOOD-1,Sound,6,9.00,1.50", "BAD-1,Broken,0,9.00,1.50"];
     const answer = await post("products", file);

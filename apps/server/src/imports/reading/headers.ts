@@ -1,4 +1,9 @@
-import { type ColumnMapping, type ImportKind, foldText, importFields } from "@sales-crm/domain";
+import {
+  type ColumnMapping,
+  type ImportKind,
+  foldText,
+  type importFields,
+} from "@sales-crm/domain";
 
 import type { SheetRow } from "./sheet";
 
@@ -53,15 +58,7 @@ export function matchHeaders(kind: ImportKind, headers: readonly string[]): Colu
       .find((fitting) => fitting.length > 0);
     if (fits?.length === 1) columns[field] = fits[0]!;
   }
-
-  // A whole price list often has no name but its "Description".
-  const { description, ...others } = columns;
-  const lacking = Object.entries(importFields[kind]).filter(
-    ([field, { required }]) => required && !columns[field],
-  );
-  return description && lacking.length === 1 && lacking[0]![0] === "name"
-    ? { ...others, name: description }
-    : columns;
+  return columns;
 }
 
 /** Counts the cells of a row that are headers we know, or that the user has chosen. */
