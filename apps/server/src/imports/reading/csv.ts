@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 
-import chardet from "chardet";
 import iconv from "iconv-lite";
+import { chardet } from "jschardet";
 import Papa from "papaparse";
 
 import { unreadable } from "./refusals";
@@ -15,15 +15,8 @@ import {
   filledCount,
 } from "./sheet";
 
-/** The ones that we read, by chardet's names. Left to all it knows, it takes a price list for Czech. */
-const ENCODINGS: Record<string, Parameters<typeof iconv.decode>[1]> = {
-  "UTF-8": "utf8",
-  "UTF-16LE": "utf16le",
-  "UTF-16BE": "utf16be",
-  "windows-1252": "windows1252",
-  "ISO-8859-1": "windows1252",
-  ASCII: "windows1252",
-};
+/** Left to all that it knows, the detector takes a short price list for Czech or Hebrew. */
+const ENCODINGS = ["utf-8", "utf-16-le", "utf-16-be", "windows-1252"];
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const SAMPLE_LENGTH = 64 * 1024;
@@ -33,10 +26,11 @@ const OPEN_QUOTE =
   "A quotation mark is out of place, so this row may have run on into those below it";
 
 function decode(bytes: Buffer): string {
-  // chardet takes a third of a second a megabyte, so it is shown only where plain ASCII ends.
-  const start = Math.max(0, bytes.toString("latin1").search(/[^\t-~]/) - SAMPLE_LENGTH / 2);
-  const ranked = chardet.analyse(bytes.subarray(start, start + SAMPLE_LENGTH));
-  return iconv.decode(bytes, ENCODINGS[ranked.find(({ name }) => name in ENCODINGS)!.name]!);
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length + 1,
+  });
+  return iconv.decode(bytes, encoding ?? "utf-8");
 }
 
 /** `="007"` is how other programs keep a spreadsheet from dropping leading zeros. */
