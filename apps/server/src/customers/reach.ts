@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { type SQL, eq, sql } from "drizzle-orm";
 
 import type { Caller } from "../common/access";
 import { ApiError } from "../common/api-error";
@@ -9,13 +9,16 @@ export type CustomerRow = typeof customers.$inferSelect;
 
 type Placed = { territoryId: string | null; pastTerritoryIds: string[] };
 
+const territoriesOf = ({ territoryId, pastTerritoryIds }: Placed): string[] =>
+  territoryId ? [territoryId, ...pastTerritoryIds] : pastTerritoryIds;
+
 /** Work done offline may arrive after either has moved, so the past counts too. */
-export function everShared(customer: Placed, rep: Placed): boolean {
-  const repTerritories = [rep.territoryId, ...rep.pastTerritoryIds];
-  return [customer.territoryId, ...customer.pastTerritoryIds].some((id) =>
-    repTerritories.includes(id),
-  );
-}
+export const everShared = (customer: Placed, rep: Placed): boolean =>
+  territoriesOf(customer).some((id) => territoriesOf(rep).includes(id));
+
+/** The same as a condition on the customers table. */
+export const everSharedWith = (rep: Placed): SQL =>
+  sql`(${customers.pastTerritoryIds} || ${customers.territoryId}) && ${`{${territoriesOf(rep).join()}}`}::uuid[]`;
 
 /** The same for a customer that is missing and one that is another rep's. */
 export const unknownCustomer = (): ApiError =>

@@ -4,6 +4,7 @@ import { type SQL, type SQLWrapper, and, eq, gt, gte, isNotNull, or, sql } from 
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 
 import type { Caller } from "../common/access";
+import { everSharedWith } from "../customers/reach";
 import * as tables from "../db/schema";
 import { wireJson } from "./wire-json";
 
@@ -59,13 +60,11 @@ export const feeds: Record<Collection, Feed> = {
   },
   customers: {
     table: customers,
-    scope: ({ caller }) =>
-      or(
-        isTerritoryOf(caller, customers.territoryId),
-        sql`${caller.territoryId} = any(${customers.pastTerritoryIds})`,
-      ),
+    // A first pull has nothing to take back.
+    scope: ({ caller, since }) =>
+      since ? everSharedWith(caller) : isTerritoryOf(caller, customers.territoryId),
     gone: (caller) =>
-      sql`not ${isTerritoryOf(caller, customers.territoryId)}
+      sql`(${isTerritoryOf(caller, customers.territoryId)}) is not true
         or (${customers.deletedAt} is not null and not ${customers.hidden})`,
   },
   products: { table: products, gone: () => isNotNull(products.deletedAt) },
@@ -79,7 +78,7 @@ export const feeds: Record<Collection, Feed> = {
           since ? gt(sql`coalesce(${orders.acceptedAt}, ${orders.sentAt})`, since) : undefined,
         ),
       ),
-    weight: sql`((${orders.lineCount} + 4) / 5)`,
+    weight: sql`((${orders.lineCount} + 3) / 2)`,
     others: {
       lines: sql`array(select ${wireJson(orderLines, orderLineSchema)} from ${orderLines}
         where ${orderLines.orderId} = ${orders.id} order by ${orderLines.position})`,

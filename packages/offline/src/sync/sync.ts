@@ -107,8 +107,8 @@ export class Sync {
     const afterPage = async ({ page, state, unfinished }: StoredPage): Promise<Failure | null> => {
       this.notePage(page, state);
       this.roundWanted ||= unfinished;
-      // An order sent during a long pull leaves between two pages.
-      return this.roundWanted && state.page !== null ? push.drain() : null;
+      // An order sent during a long pull leaves between two pages, as does work that a page frees.
+      return push.drain();
     };
     const failure = (await push.drain()) ?? (await pull(this.context, this.api, afterPage));
     return {

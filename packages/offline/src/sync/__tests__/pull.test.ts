@@ -1,7 +1,7 @@
 import { expect, it, onTestFinished } from "vitest";
 
 import { FakeServer, REP_PASSWORD, TestTablet, aLine, anOrder, faults } from "../../../testing";
-import { inTheField } from "../../__tests__/field";
+import { details, inTheField } from "../../__tests__/field";
 
 const count = (tablet, table) => tablet.disk.rows(`SELECT count(*) AS n FROM ${table}`)[0].n;
 const laterPage = ({ query }) => query?.page !== undefined;
@@ -136,4 +136,13 @@ it("brings a customer's history when it moves in, and drops it when it moves awa
     null,
     null,
   ]);
+});
+
+it("sends at once an order whose new customer the last page shows to have arrived", async () => {
+  const { tablet, engine, network, sendOrder, statusOf } = await inTheField();
+  const created = await engine.customers.create(details("C900"));
+  const id = await sendOrder(created);
+  network.inject(faults.loseReply, "/customers");
+  await tablet.sync();
+  expect(await statusOf(id)).toBe("sent");
 });
