@@ -188,6 +188,32 @@ describe.each(["fake", ...databaseKinds])("the %s server", (kind) => {
   });
 
   describe("other work", () => {
+    it("takes back a customer whose upload is replayed after the rep has left its territory", async () => {
+      const created = aCustomer();
+      await post("/customers", created);
+      await office.updateRep(rep.id, { territoryId: south.id });
+      const { cursor } = await pull();
+      await post("/customers", created);
+      expect((await pull(cursor)).deletions.customers).toEqual([created.id]);
+    });
+
+    it("refuses answers that were never offered, and those to what it does not have", async () => {
+      const about = { customerId: customer.id, updatedAt: inDays(0), submittedAt: inDays(0) };
+      const [question, survey] = [await office.addQuestion(), await office.addSurvey()];
+      const over = await office.addSurvey({ activeFrom: "2020-01-01", activeTo: "2020-01-31" });
+      for (const [path, body] of [
+        ["/profile-answers", { questionId: question.id, answer: "Never offered" }],
+        ["/profile-answers", { questionId: randomUUID(), answer: "Large" }],
+        ["/surveys", { id: randomUUID(), surveyId: survey.id, answers: { rating: 9 } }],
+        ["/surveys", { id: randomUUID(), surveyId: over.id, answers: { rating: 3 } }],
+        ["/surveys", { id: randomUUID(), surveyId: randomUUID(), answers: { rating: 3 } }],
+      ]) {
+        expect(await post(path, { ...about, ...body })).toMatchObject(
+          refusal(422, "invalid_request"),
+        );
+      }
+    });
+
     it("creates a customer once, in the rep's territory, unless its code is taken", async () => {
       const created = aCustomer({ territoryId: south.id });
       for (let tries = 0; tries < 2; tries++)

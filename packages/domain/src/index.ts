@@ -9,6 +9,7 @@ export * from "./orders/line";
 export * from "./orders/order";
 export * from "./orders/problems";
 export * from "./orders/status";
+export * from "./records/answer-rules";
 export * from "./records/call";
 export * from "./records/customer";
 export * from "./records/journey";

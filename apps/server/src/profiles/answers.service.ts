@@ -1,5 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import type { ProfileAnswer } from "@sales-crm/domain";
+import { type ProfileAnswer, profileAnswerProblem } from "@sales-crm/domain";
 import { and, eq } from "drizzle-orm";
 
 import type { Caller } from "../common/access";
@@ -37,8 +37,6 @@ async function checkOffered(tx: Orm, { questionId, answer }: ProfileAnswer): Pro
     .select()
     .from(profileQuestions)
     .where(eq(profileQuestions.id, questionId));
-  if (!question) throw unacceptable("Head office does not have this profile question");
-  if (![...question.answers, ...question.pastAnswers].includes(answer)) {
-    throw unacceptable(`"${answer}" is not an answer to "${question.text}"`);
-  }
+  const problem = profileAnswerProblem(question, answer);
+  if (problem) throw unacceptable(problem);
 }

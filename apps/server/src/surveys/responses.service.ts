@@ -1,13 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import {
-  type Instant,
-  type SurveyAnswers,
-  type SurveyQuestion,
-  type SurveyResponseUpload,
-  dayInZone,
-  isSurveyActive,
-  surveyAnswerProblem,
-} from "@sales-crm/domain";
+import { type SurveyResponseUpload, surveyResponseProblem } from "@sales-crm/domain";
 import { and, eq, or } from "drizzle-orm";
 
 import type { Caller } from "../common/access";
@@ -16,9 +8,6 @@ import { lockOwnCustomer } from "../customers/reach";
 import { Database } from "../db/database";
 import { surveyResponses, surveys } from "../db/schema";
 import { notAfter } from "../sync/stamps";
-
-/** The rep's calendar is not known here, so any day that it was somewhere on Earth will do. */
-const ZONES_OF_EARTH = ["Etc/GMT+12", "UTC", "Etc/GMT-14"];
 
 @Injectable()
 export class ResponsesService {
@@ -44,34 +33,11 @@ export class ResponsesService {
 
       const [survey] = await tx.select().from(surveys).where(eq(surveys.id, surveyId)).for("share");
       const submittedAt = notAfter(changedAt, response.submittedAt);
-      check(survey, response.answers, submittedAt);
+      const problem = surveyResponseProblem(survey, { ...response, submittedAt });
+      if (problem) throw unacceptable(problem);
       await tx
         .insert(surveyResponses)
         .values({ ...response, userId: caller.id, submittedAt, changedAt });
     });
   }
-}
-
-function check(
-  survey: typeof surveys.$inferSelect | undefined,
-  answers: SurveyAnswers,
-  at: Instant,
-): void {
-  if (!survey) throw unacceptable("Head office does not have this survey");
-  if (!ZONES_OF_EARTH.some((zone) => isSurveyActive(survey, dayInZone(at, zone)))) {
-    throw unacceptable(`"${survey.title}" runs from ${survey.activeFrom} to ${survey.activeTo}`);
-  }
-  const problem = firstProblem(survey.questions, answers);
-  if (problem && survey.pastQuestions.every((questions) => firstProblem(questions, answers))) {
-    throw unacceptable(problem);
-  }
-}
-
-function firstProblem(questions: readonly SurveyQuestion[], answers: SurveyAnswers): string | null {
-  for (const question of questions) {
-    const problem = surveyAnswerProblem(question, answers[question.id]);
-    if (problem) return `${question.text}: ${problem}`;
-  }
-  const stray = Object.keys(answers).find((key) => !questions.some(({ id }) => id === key));
-  return stray === undefined ? null : `The survey has no question "${stray}"`;
 }

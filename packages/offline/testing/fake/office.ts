@@ -114,7 +114,11 @@ export class FakeOffice {
   }
 
   updateQuestion(id: string, changes: Partial<ProfileQuestion>): void {
-    this.update("profileQuestions", id, changes);
+    const { record, pastAnswers = [] } = this.store.row("profileQuestions", id)!;
+    this.store.put("profileQuestions", id, {
+      record: { ...record, ...changes },
+      pastAnswers: [...pastAnswers, ...record.answers],
+    });
   }
 
   deleteQuestion(id: string): void {

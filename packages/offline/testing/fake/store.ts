@@ -13,6 +13,8 @@ export interface Row<Name extends Collection> {
   deleted?: boolean;
   /** Of a customer or a rep: every territory that it has been in, in order. */
   territories?: readonly (string | null)[];
+  /** Of a profile question. */
+  pastAnswers?: readonly string[];
   /** Of an order. */
   flags?: readonly OrderFlag["code"][];
   /** The stamps of the edits that it took, before any correction. */
