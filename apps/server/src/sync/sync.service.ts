@@ -11,7 +11,9 @@ import { type Position, fromPageToken, toPageToken } from "./page-token";
 import { instantText, wireJson } from "./wire-json";
 
 /** In small records. */
-const PAGE_SIZE = 2_000;
+const PAGE_SIZE = 5_000;
+/** Smaller, so that the tablet soon has something to store while the next one travels. */
+const FIRST_PAGE_SIZE = PAGE_SIZE / 2;
 
 /** A collection's share of a page. The two lists are JSON without their brackets. */
 interface Share {
@@ -45,7 +47,7 @@ export class SyncService {
     const { epoch, ...hasChanged } = await this.overview(position);
     const shares: Partial<Record<Collection, Share>> = {};
 
-    let room = PAGE_SIZE;
+    let room = query.page ? PAGE_SIZE : FIRST_PAGE_SIZE;
     for (const name of collections.slice(position.done)) {
       const share = hasChanged[name] ? await this.read(name, caller, position, room) : undefined;
       shares[name] = share;

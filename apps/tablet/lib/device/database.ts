@@ -5,8 +5,12 @@ import { type SQLiteStatement, deleteDatabaseAsync, openDatabaseAsync } from "ex
 export async function openUserDatabase(userId: string): Promise<SqlConnection> {
   const name = `user-${userId}.db`;
   const database = await openDatabaseAsync(name);
-  // FULL makes a commit outlast a flat battery. The browser build has no WAL, and ignores that part.
-  await database.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL");
+  await database.execAsync(`
+    PRAGMA page_size = 16384; -- A catalogue is stored in fewer, larger writes.
+    PRAGMA cache_size = -16384; -- In kB: a page of a sync fits, with the indexes that it changes.
+    PRAGMA journal_mode = WAL; -- The browser build has none, and ignores this.
+    PRAGMA synchronous = FULL; -- A commit outlasts a flat battery.
+    PRAGMA temp_store = MEMORY`);
 
   // Every call crosses to another thread, so a statement is prepared only once. Closing frees them.
   const statements = new Map<string, SQLiteStatement>();

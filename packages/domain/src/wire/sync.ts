@@ -10,6 +10,7 @@ import { settingsSchema } from "../records/settings";
 import { surveyResponseSchema, surveySchema } from "../records/survey";
 import { territorySchema, userSchema } from "../records/user";
 import { instantField } from "./fields";
+import { uncheckedList } from "./unchecked";
 
 /** What a rep needs before they can work. It is sent first. */
 const workingSet = {
@@ -40,10 +41,10 @@ export type RecordOf<Name extends Collection> = z.output<(typeof collectionSchem
 export const collections = Object.keys(collectionSchemas) as Collection[];
 export const historyCollections = Object.keys(history) as Collection[];
 
-function listPerCollection<Shape>(itemOf: (name: Collection) => z.ZodType): Shape {
-  const lists = collections.map((name) => [name, z.array(itemOf(name)).default([])]);
-  return Object.fromEntries(lists) as Shape;
-}
+const listOf = (item: z.ZodType): z.ZodType => z.array(item).default([]);
+
+const perCollection = <Shape>(list: (name: Collection) => z.ZodType): Shape =>
+  Object.fromEntries(collections.map((name) => [name, list(name)])) as Shape;
 
 type List<Item extends z.ZodType> = z.ZodDefault<z.ZodArray<Item>>;
 type ChangesShape = { [Name in Collection]: List<(typeof collectionSchemas)[Name]> };
@@ -56,11 +57,16 @@ export const syncQuerySchema = z.object({
 export type SyncQuery = z.output<typeof syncQuerySchema>;
 
 export const syncPageSchema = z.object({
-  changes: z.object(listPerCollection<ChangesShape>((name) => collectionSchemas[name])),
-  deletions: z.object(listPerCollection<DeletionsShape>(() => z.string())),
+  changes: z.object(perCollection<ChangesShape>((name) => listOf(collectionSchemas[name]))),
+  deletions: z.object(perCollection<DeletionsShape>(() => listOf(z.string()))),
   nextPage: z.string().nullable(),
   cursor: instantField,
   epoch: z.string(),
   serverTime: instantField,
 });
 export type SyncPage = z.output<typeof syncPageSchema>;
+
+/** A page as a tablet reads it. */
+export const receivedPageSchema = syncPageSchema.extend({
+  changes: z.object(perCollection<ChangesShape>((name) => uncheckedList(collectionSchemas[name]))),
+});

@@ -5,7 +5,7 @@ import {
   type SyncQuery,
   healthSchema,
   sessionSchema,
-  syncPageSchema,
+  receivedPageSchema,
 } from "@sales-crm/domain";
 import axios, {
   type AxiosAdapter,
@@ -69,7 +69,7 @@ export class ApiClient {
 
   pull(params: SyncQuery): Promise<Reply<SyncPage>> {
     // A page is far larger than anything else that crosses a weak signal.
-    return this.request({ url: "/sync", params, timeout: this.timeoutMs * 4 }, syncPageSchema);
+    return this.request({ url: "/sync", params, timeout: this.timeoutMs * 4 }, receivedPageSchema);
   }
 
   post<Schema extends z.ZodType>(

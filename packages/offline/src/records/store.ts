@@ -21,16 +21,20 @@ export async function putRecords<Name extends Collection>(
   const { key, columns = {} } = tables[name];
   const names = Object.keys(columns);
   const getters = Object.values(columns);
-  const rows = records.map((record) => [key(record), record, ...getters.map((get) => get(record))]);
+  // Each record stands under the list of its columns, so that SQLite need not parse it to find them.
+  const rows = records.map((record) => {
+    const values = JSON.stringify([key(record), ...getters.map((get) => get(record))]);
+    return `${JSON.stringify(values)}:${JSON.stringify(record)}`;
+  });
   const pulled = source === "server";
   const updated = ["data", ...names, ...(pulled ? ["generation", "gone"] : [])];
   await tx.query(
     `INSERT INTO ${name} (generation, id, data ${names.map((column) => `, ${column}`).join("")})
-     SELECT ${pulled ? "(SELECT generation FROM pullState)" : 0}, value ->> 0, value -> 1
-       ${names.map((_, index) => `, value ->> ${index + 2}`).join("")}
+     SELECT ${pulled ? "(SELECT generation FROM pullState)" : 0}, key ->> 0, value
+       ${names.map((_, index) => `, key ->> ${index + 1}`).join("")}
      FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET ${updated.map((column) => `${column} = excluded.${column}`).join()}`,
-    JSON.stringify(rows),
+    `{${rows.join()}}`,
   );
   tx.touch(name);
 }

@@ -9,7 +9,7 @@ describeServer("a sync of many pages", (t) => {
   let company;
   beforeAll(async () => {
     company = await createCompany(t, {
-      products: 4500,
+      products: 9000,
       customers: 10,
       orders: 40,
       linesPerOrder: 300,
@@ -28,13 +28,13 @@ describeServer("a sync of many pages", (t) => {
   it("sends every record once, in pages of bounded size under one cursor, history last", async () => {
     const pages = await pagesOf();
 
-    expect(productsIn(pages)).toHaveLength(4500);
-    expect(new Set(productsIn(pages).map(({ id }) => id)).size).toBe(4500);
+    expect(productsIn(pages)).toHaveLength(9000);
+    expect(new Set(productsIn(pages).map(({ id }) => id)).size).toBe(9000);
     expect(pages.flatMap(({ changes }) => changes.orders)).toHaveLength(40);
     expect(new Set(pages.map(({ cursor }) => cursor)).size).toBe(1);
     expect(pages[1].changes.orders).toEqual([]);
     for (const { changes } of pages) {
-      expect(changes.products.length).toBeLessThanOrEqual(2000);
+      expect(changes.products.length).toBeLessThanOrEqual(5000);
       expect(changes.orders.flatMap(({ lines }) => lines).length).toBeLessThanOrEqual(10_300);
     }
   });
@@ -49,7 +49,7 @@ describeServer("a sync of many pages", (t) => {
       for (const { id } of changes.products.slice(0, 3))
         await t.office.delete(`/office/products/${id}`);
     });
-    expect(new Set(productsIn(pages).map(({ id }) => id)).size).toBe(4500);
+    expect(new Set(productsIn(pages).map(({ id }) => id)).size).toBe(9000);
     expect((await company.rep.pull(pages[0].cursor)).deletions.products).toHaveLength(3);
   });
 
