@@ -14,13 +14,13 @@ export class Chore {
     private readonly work: (stopping: AbortSignal) => Promise<void>,
   ) {}
 
-  start(): void {
+  start(afterMs = this.everyMs): void {
     if (this.stopping.signal.aborted) return;
     this.timer = setTimeout(() => {
       this.running = this.work(this.stopping.signal)
         .catch((error: unknown) => Logger.error(String(withoutQuery(error)), this.name))
         .then(() => this.start());
-    }, this.everyMs).unref();
+    }, afterMs).unref();
   }
 
   stop(): Promise<void> {

@@ -8,6 +8,7 @@ import { salesSummaries, territories } from "../db/schema";
 import { companySettings } from "../settings/company-settings";
 import { summariesOf } from "./product-sales";
 
+const FIRST_AFTER_MS = 1_000;
 const EVERY_MS = 10 * 60_000;
 
 /** Sums the last twelve full months before anyone asks, and clears out the summaries of odd ranges. */
@@ -18,7 +19,8 @@ export class SummaryUpkeep implements OnModuleInit, OnModuleDestroy {
   constructor(private readonly database: Database) {}
 
   onModuleInit(): void {
-    this.chore.start();
+    // Soon, since a restore leaves no summaries.
+    this.chore.start(FIRST_AFTER_MS);
   }
 
   onModuleDestroy(): Promise<void> {
