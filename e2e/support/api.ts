@@ -18,6 +18,12 @@ export class Refusal extends Error {
   }
 }
 
+/** Leaves out what is not given. */
+export function withQuery(path: string, query: Record<string, string | undefined> = {}): string {
+  const given = Object.entries(query).filter(([, value]) => value) as [string, string][];
+  return `${path}?${new URLSearchParams(given)}`;
+}
+
 /** The server's routes as one user. Bodies are in their wire form, with money as text. */
 export class Api {
   constructor(

@@ -10,16 +10,14 @@ import {
   aSurvey,
 } from "@sales-crm/offline/testing";
 
-import { Api } from "./api";
+import { Api, withQuery } from "./api";
 import { Office } from "./office";
 import type { Server } from "./server";
 
 const transportTo =
   (server: Server): Transport =>
-  ({ method, path, query = {}, token, body }) => {
-    const given = Object.entries(query).filter(([, value]) => value) as [string, string][];
-    return new Api(server, token).request(method, `${path}?${new URLSearchParams(given)}`, body);
-  };
+  ({ method, path, query, token, body }) =>
+    new Api(server, token).request(method, withQuery(path, query), body);
 
 export async function realHeadOffice(server: Server): Promise<HeadOffice> {
   const office = await Office.signIn(server);

@@ -26,7 +26,7 @@ import { z } from "zod";
 
 import { aCustomer, aProduct } from "../../packages/offline/testing/builders";
 import { type Pulled, pullAll } from "../../packages/offline/testing/head-office";
-import { Api, fileForm } from "./api";
+import { Api, fileForm, withQuery } from "./api";
 
 export const signIn = (
   server: { url: string },
@@ -56,10 +56,7 @@ export class Rep extends Api {
   /** Every page of one sync, joined. */
   pull(since?: string): Promise<Pulled> {
     return pullAll(
-      async ({ query = {} }) => {
-        const given = Object.entries(query).filter(([, value]) => value) as [string, string][];
-        return { status: 200, body: await this.get(`/sync?${new URLSearchParams(given)}`) };
-      },
+      async ({ path, query }) => ({ status: 200, body: await this.get(withQuery(path, query)) }),
       this.token,
       since,
     );

@@ -1,9 +1,10 @@
-import { type OrderFilter, dayStartInZone, shiftDay } from "@sales-crm/domain";
-import { type SQL, and, between, eq, gte, lt, or, sql } from "drizzle-orm";
+import type { OrderFilter } from "@sales-crm/domain";
+import { type SQL, and, between, eq, or, sql } from "drizzle-orm";
 
 import type { Orm } from "../db/database";
 import { customers, orders } from "../db/schema";
 import { matchesSearch } from "../db/sql";
+import { ordersIn, scopeOf } from "../reports/scope";
 import { companySettings } from "../settings/company-settings";
 
 const forCustomers = (condition: SQL | undefined): SQL =>
@@ -20,15 +21,13 @@ function hasReference(search: string): SQL | undefined {
 
 /** The filters of the orders list and its export, as a condition on the orders table alone. */
 export async function orderConditions(orm: Orm, filter: OrderFilter): Promise<SQL | undefined> {
-  const { status, userId, customerId, territoryId, from, to, search } = filter;
+  const { status, userId, customerId, from, to, search } = filter;
   const timeZone = from || to ? (await companySettings(orm)).timeZone : "";
   const conditions = [
     status && eq(orders.status, status),
     userId && eq(orders.userId, userId),
     customerId && eq(orders.customerId, customerId),
-    territoryId && forCustomers(eq(customers.territoryId, territoryId)),
-    from && gte(orders.queuedAt, dayStartInZone(from, timeZone)),
-    to && lt(orders.queuedAt, dayStartInZone(shiftDay(to, 1), timeZone)),
+    ordersIn(scopeOf(filter, timeZone)),
     search && or(hasReference(search), forCustomers(matchesSearch(customers.searchText, search))),
   ];
   return and(...conditions.map((condition) => condition || undefined));
