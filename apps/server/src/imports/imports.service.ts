@@ -6,12 +6,10 @@ import type {
   ImportProgress,
   ImportResult,
 } from "@sales-crm/domain";
-import { and, eq, isNull } from "drizzle-orm";
 
-import { invalidField } from "../common/api-error";
 import { Chore } from "../common/chore";
 import { Database } from "../db/database";
-import { territories } from "../db/schema";
+import { checkTerritory } from "../territories/check-territory";
 import { enqueueImport, storeDecidedImports } from "./import-queue";
 import { matchColumns } from "./match-columns";
 import { planImport } from "./plan";
@@ -79,7 +77,7 @@ export class ImportsService implements OnModuleInit, OnModuleDestroy {
     options: ImportOptions,
   ): Promise<ImportResult> {
     const { columns, territoryId, dryRun, skipProblems, progressId } = options;
-    if (territoryId) await this.checkTerritory(territoryId);
+    await checkTerritory(this.database.orm, territoryId);
     const read = await readTable(file, kind, columns).then(async (table) =>
       readRecords(kind, table, columns ?? (await matchColumns(this.database.orm, kind, table))),
     );
@@ -104,12 +102,6 @@ export class ImportsService implements OnModuleInit, OnModuleDestroy {
       });
     }
     return { ...result, problems };
-  }
-
-  private async checkTerritory(id: string): Promise<void> {
-    const listed = and(eq(territories.id, id), isNull(territories.deletedAt));
-    if ((await this.database.orm.$count(territories, listed)) === 0)
-      throw invalidField("territoryId", "There is no such territory");
   }
 
   /** One file at a time: each may take much memory, and must see what the last one stored. */

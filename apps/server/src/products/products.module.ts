@@ -6,6 +6,5 @@ import { ProductsService } from "./products.service";
 @Module({
   controllers: [ProductsController],
   providers: [ProductsService],
-  exports: [ProductsService],
 })
 export class ProductsModule {}
