@@ -150,6 +150,21 @@ test("customers, questions, surveys and settings reach the rep", async ({
     });
 });
 
+test("a survey question that changes its type leaves its half-typed answers behind", async ({
+  page,
+  server,
+  company,
+}) => {
+  await signInToPanel(page, server.url, server.admin, "surveys/?id=new");
+  const form = page.getByRole("dialog");
+  await fillIn(form, { Title: "Easter", "Question 1": "How is trade?", Answers: "Good" });
+  await form.getByLabel("Type").selectOption("scale");
+  await saveRecord(page);
+  expect((await company.rep.pull()).changes.surveys).toMatchObject([
+    { questions: [{ type: "scale", options: null }] },
+  ]);
+});
+
 test("a rep can be shut out, the last administrator cannot, and one's own password changes", async ({
   page,
   server,

@@ -53,15 +53,17 @@ interface SelectFieldProps extends NamedField {
   /** Value → label. */
   options: Record<string, string>;
   disabled?: boolean;
+  onChange?: () => void;
 }
 
 export function SelectField({
   name,
   options,
   disabled,
+  onChange,
   ...labelling
 }: SelectFieldProps): ReactNode {
-  const { field, fieldState } = useController({ name });
+  const { field, fieldState } = useController({ name, rules: { onChange } });
   return (
     <Field {...labelling} error={fieldState.error}>
       {(control) => (

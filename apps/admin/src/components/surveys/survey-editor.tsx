@@ -6,7 +6,7 @@ import {
 } from "@sales-crm/domain";
 import { Plus, X } from "lucide-react";
 import type { ReactNode } from "react";
-import { useFieldArray, useFormState, useWatch } from "react-hook-form";
+import { useFieldArray, useFormContext, useFormState, useWatch } from "react-hook-form";
 import { v4 as uuid } from "uuid";
 
 import { SelectField, TextField } from "@/components/form/fields";
@@ -40,6 +40,7 @@ function QuestionFields({ index, answered, onRemove }: QuestionFieldsProps): Rea
   const name = `questions.${index}`;
   const question: SurveyQuestion | undefined = useWatch({ name });
   const isAnswered = answered.some(({ id }) => id === question?.id);
+  const { setValue } = useFormContext();
   const title = `Question ${index + 1}`;
   return (
     <div
@@ -54,6 +55,8 @@ function QuestionFields({ index, answered, onRemove }: QuestionFieldsProps): Rea
         options={typeLabels}
         span="third"
         disabled={isAnswered}
+        // Answers that are no longer shown must not be saved, or refuse the survey unseen.
+        onChange={() => setValue(`${name}.options`, null)}
       />
       {question?.type === "choice" && (
         <TextField

@@ -5,11 +5,11 @@ import { type ReactNode, useId } from "react";
 interface HeadingProps {
   title: string;
   subtitle?: ReactNode;
-  actions?: ReactNode;
   children: ReactNode;
 }
 
 interface PageProps extends HeadingProps {
+  actions?: ReactNode;
   parent?: { title: string; href: string };
 }
 
@@ -38,18 +38,15 @@ export function Page({ title, subtitle, actions, parent, children }: PageProps):
 }
 
 /** A titled card. */
-export function Section({ title, subtitle, actions, children }: HeadingProps): ReactNode {
+export function Section({ title, subtitle, children }: HeadingProps): ReactNode {
   const titleId = useId();
   return (
     <section aria-labelledby={titleId} className="card min-w-0">
-      <header className="flex items-start justify-between gap-4 px-5 pt-4 pb-3">
-        <div className="min-w-0">
-          <h2 id={titleId} className="text-base font-bold">
-            {title}
-          </h2>
-          <p className="text-caption text-muted">{subtitle}</p>
-        </div>
-        {actions}
+      <header className="px-5 pt-4 pb-3">
+        <h2 id={titleId} className="text-base font-bold">
+          {title}
+        </h2>
+        <p className="text-caption text-muted">{subtitle}</p>
       </header>
       {children}
     </section>
