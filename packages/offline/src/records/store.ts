@@ -7,8 +7,22 @@ import { type Stored, tables } from "./tables";
 /** SQL for the values of a list that is passed as one JSON parameter. */
 export const IN_LIST = "IN (SELECT value FROM json_each(?))";
 
+/** Few enough that SQLite can store one statement's rows while the next one's are written out. */
+const ROWS_A_STATEMENT = 1000;
+
+/** Each record stands under the list of its columns, so that SQLite need not parse it to find them. */
+function asJsonRows<Name extends Collection>(name: Name, records: readonly Stored<Name>[]): string {
+  const { key, columns = {} } = tables[name];
+  const getters = [key, ...Object.values(columns)];
+  const rows = records.map((record) => {
+    const values = JSON.stringify(getters.map((get) => get(record)));
+    return `${JSON.stringify(values)}:${JSON.stringify(record)}`;
+  });
+  return `{${rows.join()}}`;
+}
+
 /**
- * Stores records with one statement: row by row is some forty times slower, because each statement
+ * Stores many records a statement: row by row is some forty times slower, because each statement
  * crosses to SQLite's thread and back. Only the server can bring back a record that was gone.
  */
 export async function putRecords<Name extends Collection>(
@@ -17,26 +31,23 @@ export async function putRecords<Name extends Collection>(
   records: readonly Stored<Name>[],
   source: "server" | "tablet",
 ): Promise<void> {
-  if (records.length === 0) return;
-  const { key, columns = {} } = tables[name];
-  const names = Object.keys(columns);
-  const getters = Object.values(columns);
-  // Each record stands under the list of its columns, so that SQLite need not parse it to find them.
-  const rows = records.map((record) => {
-    const values = JSON.stringify([key(record), ...getters.map((get) => get(record))]);
-    return `${JSON.stringify(values)}:${JSON.stringify(record)}`;
-  });
+  const columns = ["id", ...Object.keys(tables[name].columns ?? {})];
   const pulled = source === "server";
-  const updated = ["data", ...names, ...(pulled ? ["generation", "gone"] : [])];
-  await tx.query(
-    `INSERT INTO ${name} (generation, id, data ${names.map((column) => `, ${column}`).join("")})
-     SELECT ${pulled ? "(SELECT generation FROM pullState)" : 0}, key ->> 0, value
-       ${names.map((_, index) => `, key ->> ${index + 1}`).join("")}
-     FROM json_each(?) WHERE true
-     ON CONFLICT (id) DO UPDATE SET ${updated.map((column) => `${column} = excluded.${column}`).join()}`,
-    `{${rows.join()}}`,
-  );
-  tx.touch(name);
+  const updated = ["data", ...columns.slice(1), ...(pulled ? ["generation", "gone"] : [])];
+  const upsert = `INSERT INTO ${name} (generation, data, ${columns.join()})
+    SELECT ${pulled ? "(SELECT generation FROM pullState)" : 0}, value,
+      ${columns.map((_, index) => `key ->> ${index}`).join()}
+    FROM json_each(?) WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${updated.map((column) => `${column} = excluded.${column}`).join()}`;
+
+  let storing: Promise<unknown> | undefined;
+  for (let start = 0; start < records.length; start += ROWS_A_STATEMENT) {
+    const rows = asJsonRows(name, records.slice(start, start + ROWS_A_STATEMENT));
+    await storing;
+    storing = tx.query(upsert, rows);
+    tx.touch(name);
+  }
+  await storing;
 }
 
 export async function deleteRecord(tx: Transaction, name: Collection, id: string): Promise<void> {
