@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 
 import { Icon, type IconName, Text, Touchable } from "@/components/ui";
-import { type Tone, radius, space, usePalette } from "@/lib/design";
+import { type Tone, radius, space, themedStyles, usePalette } from "@/lib/design";
 import { useSettings } from "@/lib/engine";
 
 interface Action {
@@ -23,26 +23,30 @@ const ACTIONS: Action[] = [
 ];
 
 export function CustomerActions({ customerId }: { customerId: string }): ReactNode {
+  const styles = useStyles();
   const palette = usePalette();
   const { io69CalendarEnabled } = useSettings();
   const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < 700 ? "30%" : 0;
+  const crowded = width / fontScale < 700;
+  const flexBasis = crowded ? "30%" : 0;
   return (
     <View style={styles.row}>
       {ACTIONS.filter(({ route }) => route !== "event" || io69CalendarEnabled).map(
         ({ label, route, icon, tone }) => {
           const main = route === "pad";
-          const color = main ? palette.onSolid : palette[tone].text;
-          const backgroundColor = main ? palette[tone].solid : palette[tone].tint;
           return (
             <Touchable
               key={route}
               aria-label={label}
               onPress={() => router.navigate(`/customers/${customerId}/${route}`)}
-              style={[styles.action, { backgroundColor, flexBasis }]}
+              style={[styles.action, main && styles.main, { flexBasis }]}
             >
-              <Icon name={icon} size={24} color={color} />
-              <Text variant="strong" style={[styles.label, { color }]}>
+              <Icon name={icon} size={24} color={main ? palette.onSolid : palette[tone].text} />
+              <Text
+                variant={crowded ? "label" : "strong"}
+                tone={main ? "onSolid" : "text"}
+                style={styles.label}
+              >
                 {label}
               </Text>
             </Touchable>
@@ -53,7 +57,7 @@ export function CustomerActions({ customerId }: { customerId: string }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   action: {
     flexGrow: 1,
@@ -61,8 +65,14 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: space.xs,
-    padding: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+    boxShadow: palette.softShadow,
   },
+  main: { borderColor: palette.blue.solid, backgroundColor: palette.blue.solid },
   label: { lineHeight: 18, textAlign: "center" },
-});
+}));

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName, Text, Touchable } from "@/components/ui";
-import { type Tone, space, usePalette } from "@/lib/design";
+import { TOUCH_TARGET, type Tone, space, usePalette } from "@/lib/design";
 import { useOutboxCounts, useSyncStatus } from "@/lib/engine";
 
 import { InsetsTaken } from "./InsetsTaken";
@@ -57,7 +57,11 @@ export function BannerFrame({ children }: { children: ReactNode }): ReactNode {
             onPress={openOutbox}
             style={[
               styles.banner,
-              { paddingTop: top + space.sm, backgroundColor: palette[banner.tone].tint },
+              {
+                paddingTop: top + space.xs,
+                minHeight: top + TOUCH_TARGET,
+                backgroundColor: palette[banner.tone].tint,
+              },
             ]}
           >
             <Icon name={banner.icon} size={17} color={palette[banner.tone].text} />
@@ -79,7 +83,7 @@ function openOutbox(): void {
 
 const styles = StyleSheet.create({
   banner: {
-    paddingBottom: space.sm,
+    paddingBottom: space.xs,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

@@ -22,7 +22,8 @@ export function paperTheme(palette: Palette): MD3Theme {
       surface: card,
       onSurface: palette.text,
       surfaceVariant: palette.quiet,
-      onSurfaceVariant: palette.secondary,
+      // The date picker fades its month's name, which the secondary colour could not bear.
+      onSurfaceVariant: palette.text,
       outline: palette.outline,
       outlineVariant: palette.border,
       error: palette.red.text,
