@@ -1,6 +1,13 @@
-import { type Day, type Instant, localDay, localDayStart, shiftDay } from "@sales-crm/domain";
+import {
+  type Day,
+  type Instant,
+  countOf,
+  localDay,
+  localDayStart,
+  shiftDay,
+} from "@sales-crm/domain";
 import { format } from "date-fns/format";
-import { useSyncExternalStore } from "react";
+import { useEffect, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
 import { useEngine } from "./engine";
@@ -25,14 +32,26 @@ export function nearDayName(day: Day, today: Day): string | null {
 export const describeDay = (day: Day, today: Day): string =>
   nearDayName(day, today) ?? formatDay(day, "d MMM") + yearIfOther(day, today);
 
+/** The same for the day of a moment, on the tablet's own clock. */
+export const describeDayOf = (instant: Instant, today: Day): string =>
+  describeDay(localDay(new Date(instant)), today);
+
 /** "09:30" on the tablet's own clock. */
 export const timeOfDay = (instant: Instant): string => format(instant, "HH:mm");
 
 /** "Today, 09:30" or "8 Jan, 14:05". */
 export const describeInstant = (instant: Instant, today: Day): string =>
-  `${describeDay(localDay(new Date(instant)), today)}, ${timeOfDay(instant)}`;
+  `${describeDayOf(instant, today)}, ${timeOfDay(instant)}`;
 
 const MINUTE_MS = 60_000;
+
+export function timeAgo(then: Instant, now: Instant): string {
+  const minutes = Math.floor((Date.parse(now) - Date.parse(then)) / MINUTE_MS);
+  const hours = Math.floor(minutes / 60);
+  if (minutes < 1) return "just now";
+  if (hours < 1) return `${minutes} min ago`;
+  return `${hours < 24 ? countOf(hours, "hour") : countOf(Math.floor(hours / 24), "day")} ago`;
+}
 
 function watchTheClock(look: () => void): () => void {
   const timer = setInterval(look, MINUTE_MS);
@@ -47,4 +66,12 @@ function watchTheClock(look: () => void): () => void {
 export function useToday(): Day {
   const { clock } = useEngine();
   return useSyncExternalStore(watchTheClock, () => clock.today());
+}
+
+/** The engine's time, kept fresh enough for `timeAgo`. */
+export function useNow(): Instant {
+  const { clock } = useEngine();
+  const [now, setNow] = useState(() => clock.now());
+  useEffect(() => watchTheClock(() => setNow(clock.now())), [clock]);
+  return now;
 }

@@ -19,7 +19,7 @@ export {
   wasRefused,
 } from "./orders/review";
 export type { OrderSummary, OrderView, SentOrderStatus } from "./orders/orders";
-export type { OutboxItem } from "./outbox/items";
+export { type OutboxItem, isSuperseded } from "./outbox/items";
 export type { OutboxKind } from "./outbox/kinds";
 export type { OutboxCounts, OutboxEntry } from "./outbox/outbox";
 export { keepPictures } from "./pictures/keep-pictures";

@@ -1,9 +1,9 @@
-import { type Customer, type Day, customerAddress, localDay } from "@sales-crm/domain";
+import { type Customer, type Day, customerAddress } from "@sales-crm/domain";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card, Text } from "@/components/ui";
-import { describeDay } from "@/lib/dates";
+import { describeDay, describeDayOf } from "@/lib/dates";
 import { space } from "@/lib/design";
 
 /** Blank fields are left out. */
@@ -13,7 +13,7 @@ export function ContactDetails({ customer, today }: { customer: Customer; today:
     Address: customerAddress(customer),
     Phone: phone,
     Email: email,
-    "Last visit": lastVisitAt ? describeDay(localDay(new Date(lastVisitAt)), today) : "None yet",
+    "Last visit": lastVisitAt ? describeDayOf(lastVisitAt, today) : "None yet",
     "Next call": nextCallDate && nextCallDate >= today && describeDay(nextCallDate, today),
   };
   return (

@@ -8,6 +8,7 @@ import { Card, IconTile, Row, Text } from "@/components/ui";
 import { ListCard } from "@/components/ui/ListCard";
 import { describeInstant } from "@/lib/dates";
 import { useMoney } from "@/lib/engine";
+import { draftRoute } from "@/lib/navigation";
 
 export function OpenDrafts({ drafts, today }: { drafts: DraftSummary[]; today: Day }): ReactNode {
   const money = useMoney();
@@ -22,7 +23,7 @@ export function OpenDrafts({ drafts, today }: { drafts: DraftSummary[]; today: D
           title={draft.reopened ? "Resume refused order" : "Resume draft"}
           subtitle={`Not sent · ${countOf(draft.lineCount, "line")} · ${describeInstant(draft.updatedAt, today)}`}
           trailing={<Text variant="strong">{money(draft.total)}</Text>}
-          onPress={() => router.navigate(`/customers/${draft.customerId}/pad?draft=${draft.id}`)}
+          onPress={() => router.navigate(draftRoute(draft))}
         />
       ))}
     </Card>

@@ -1,4 +1,4 @@
-import { type Day, localDay } from "@sales-crm/domain";
+import type { Day } from "@sales-crm/domain";
 import type { PlannedStop } from "@sales-crm/offline";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import Sortable from "react-native-sortables";
 
 import { Card, Icon, IconButton, Pill, Text, Touchable } from "@/components/ui";
-import { describeDay } from "@/lib/dates";
+import { describeDayOf } from "@/lib/dates";
 import { TOUCH_TARGET, radius, space, usePalette } from "@/lib/design";
 
 interface StopCardProps {
@@ -21,7 +21,7 @@ export function StopCard({ stop, place, today, onOptions }: StopCardProps): Reac
   const tone = visited ? "green" : "blue";
   const backgroundColor = usePalette()[tone].tint;
   const lastVisit = customer.lastVisitAt
-    ? `Last visit: ${describeDay(localDay(new Date(customer.lastVisitAt)), today)}`
+    ? `Last visit: ${describeDayOf(customer.lastVisitAt, today)}`
     : "No visit yet";
   const facts = [customer.town, lastVisit].filter(Boolean).join(" · ");
   const fromDiary = stop.source === "diary";

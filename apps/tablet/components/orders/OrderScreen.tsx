@@ -1,11 +1,11 @@
 import { orderReference } from "@sales-crm/domain";
-import type { Engine, OrderView } from "@sales-crm/offline";
+import { type Engine, type OrderView, isSuperseded } from "@sales-crm/offline";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Button, ButtonRow, EmptyState, Header, Screen } from "@/components/ui";
 import { useEngine, useLocalQuery, useMoney } from "@/lib/engine";
-import { goBack } from "@/lib/navigation";
+import { draftRoute, goBack } from "@/lib/navigation";
 import { toastError } from "@/stores/prompts";
 
 import { OrderLines } from "./OrderLines";
@@ -48,11 +48,10 @@ export function OrderScreen(): ReactNode {
 function Footer({ order }: { order: OrderView }): ReactNode {
   const { drafts } = useEngine();
   const money = useMoney();
-  const editable = order.status === "failed" && order.outboxItem?.refusal?.code !== "id_conflict";
+  const editable = order.status === "failed" && !isSuperseded(order.outboxItem);
 
   async function edit(): Promise<void> {
-    const { id, customerId } = await drafts.reopen(order.id);
-    router.replace(`/customers/${customerId}/pad?draft=${id}`);
+    router.replace(draftRoute(await drafts.reopen(order.id)));
   }
 
   return (

@@ -4,8 +4,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui";
+import { timeAgo } from "@/lib/dates";
 import { useEngine } from "@/lib/engine";
-import { timeAgo } from "@/lib/time-ago";
+import { draftRoute } from "@/lib/navigation";
 import { confirm, toastError } from "@/stores/prompts";
 
 import { OutboxCard } from "./OutboxCard";
@@ -43,11 +44,7 @@ export function DraftItem({ draft, now }: { draft: DraftSummary; now: Instant })
             label="Discard"
             onPress={() => discard().catch(toastError)}
           />
-          <Button
-            variant="tinted"
-            label="Resume"
-            onPress={() => router.push(`/customers/${draft.customerId}/pad?draft=${draft.id}`)}
-          />
+          <Button variant="tinted" label="Resume" onPress={() => router.push(draftRoute(draft))} />
         </>
       }
     />

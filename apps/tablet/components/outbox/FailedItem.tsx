@@ -1,5 +1,5 @@
 import { type Instant, countOf } from "@sales-crm/domain";
-import type { OutboxEntry } from "@sales-crm/offline";
+import { type OutboxEntry, isSuperseded } from "@sales-crm/offline";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { Button, Notice, Text } from "@/components/ui";
 import { space, useIsNarrow } from "@/lib/design";
 import { useEngine, useSettings } from "@/lib/engine";
+import { draftRoute } from "@/lib/navigation";
 import { confirm, toastError } from "@/stores/prompts";
 
 import { CustomerRemedies } from "./CustomerRemedies";
@@ -25,12 +26,10 @@ export function FailedItem({ entry, dependants, now }: FailedItemProps): ReactNo
   const { hqEmail } = useSettings();
   const narrow = useIsNarrow();
   const isOrder = entry.kind === "order";
-  // Head office has an order with this id already. That one stands, and nothing here can change it.
-  const superseded = entry.refusal?.code === "id_conflict";
+  const superseded = isSuperseded(entry);
 
   async function edit(): Promise<void> {
-    const { id, customerId } = await drafts.reopen(entry.recordId);
-    router.push(`/customers/${customerId}/pad?draft=${id}`);
+    router.push(draftRoute(await drafts.reopen(entry.recordId)));
   }
 
   async function discard(): Promise<void> {

@@ -3,10 +3,10 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button, EmptyState, Header, List, Screen, Skeleton, Text } from "@/components/ui";
+import { useNow } from "@/lib/dates";
 import { space } from "@/lib/design";
 import { useEngine, useOutboxCounts } from "@/lib/engine";
 import { useScreenQuery } from "@/lib/screen-query";
-import { useNow } from "@/lib/time-ago";
 import { toast, toastError } from "@/stores/prompts";
 
 import { DraftItem } from "./DraftItem";

@@ -2,8 +2,7 @@ import { type Instant, countOf, orderReference } from "@sales-crm/domain";
 import type { OutboxEntry, OutboxKind } from "@sales-crm/offline";
 
 import type { IconName } from "@/components/ui";
-import { formatDay } from "@/lib/dates";
-import { timeAgo } from "@/lib/time-ago";
+import { formatDay, timeAgo } from "@/lib/dates";
 
 export const KINDS: Record<OutboxKind, { noun: string; icon: IconName }> = {
   order: { noun: "Order", icon: "receipt-outline" },

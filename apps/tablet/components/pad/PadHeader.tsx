@@ -1,8 +1,8 @@
-import { type Customer, localDay } from "@sales-crm/domain";
+import type { Customer } from "@sales-crm/domain";
 import { type ReactNode, memo, useState } from "react";
 
 import { Button, Header, IconButton, Notice } from "@/components/ui";
-import { describeDay, useToday } from "@/lib/dates";
+import { describeDayOf, useToday } from "@/lib/dates";
 import { useIsNarrow } from "@/lib/design";
 import { useEngine } from "@/lib/engine";
 import { toastError } from "@/stores/prompts";
@@ -24,7 +24,7 @@ export const PadHeader = memo(function PadHeader({
   const { lastOrder } = pad.habits;
   const last =
     lastOrder &&
-    `Last order: ${describeDay(localDay(new Date(lastOrder.queuedAt)), today)}, ${pad.money(lastOrder.total)}`;
+    `Last order: ${describeDayOf(lastOrder.queuedAt, today)}, ${pad.money(lastOrder.total)}`;
   return (
     <>
       <Header

@@ -2,9 +2,9 @@ import { countOf, formatCount } from "@sales-crm/domain";
 import { type ReactNode, useState, useSyncExternalStore } from "react";
 
 import { Button, Card, type IconName, IconTile, Row, Spinner } from "@/components/ui";
+import { timeAgo, useNow } from "@/lib/dates";
 import { type Tone, useIsNarrow } from "@/lib/design";
 import { useEngine, useOutboxCounts, usePictures, useSyncStatus } from "@/lib/engine";
-import { timeAgo, useNow } from "@/lib/time-ago";
 
 function useStanding(): { title: string; tone: Tone; icon: IconName } {
   const { connection, lastError } = useSyncStatus();

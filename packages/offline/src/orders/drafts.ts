@@ -11,7 +11,7 @@ import type { Context } from "../context";
 import type { SqlValue } from "../database/connection";
 import type { Reader, Transaction } from "../database/local-database";
 import { RuleError } from "../errors";
-import { findItem, removeItem, storeAndQueue } from "../outbox/items";
+import { findItem, isSuperseded, removeItem, storeAndQueue } from "../outbox/items";
 import { deleteRecord, findRecord } from "../records/store";
 import type { StoredOrder } from "../records/tables";
 import { valid } from "../validate";
@@ -128,7 +128,7 @@ export class Drafts {
       const order = await findRecord(tx, "orders", orderId);
       const item = await findItem(tx, "order", orderId);
       const editable = order && canMove(statusOf(order.status, item?.refusal), "draft");
-      if (!editable || !item || item.refusal?.code === "id_conflict") {
+      if (!editable || !item || isSuperseded(item)) {
         throw new RuleError("Only an order that head office refused can be edited.");
       }
       const { id, customerId, createdAt, note, lines } = order;

@@ -23,6 +23,10 @@ export interface OutboxItem {
   heldBack: boolean;
 }
 
+/** Head office has another order under this id. That one stands, and nothing here can change it. */
+export const isSuperseded = (item: OutboxItem | null): boolean =>
+  item?.refusal?.code === "id_conflict";
+
 export const HELD_BACK = `(item.kind != 'customer' AND EXISTS (
   SELECT 1 FROM outbox WHERE kind = 'customer' AND recordId = item.customerId AND serverCopy IS NULL
 ))`;

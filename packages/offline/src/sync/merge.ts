@@ -3,6 +3,7 @@ import { type Collection, type SyncPage, collections, orderContent } from "@sale
 import type { Transaction } from "../database/local-database";
 import {
   type OutboxItem,
+  isSuperseded,
   markFailed,
   noteServerCopy,
   removeItem,
@@ -54,7 +55,7 @@ async function settle<Row extends Stored<Collection>>(
     await noteServerCopy(tx, item.id, theirs);
     return ours;
   }
-  if (item.refusal?.code === "id_conflict") {
+  if (isSuperseded(item)) {
     await noteServerCopy(tx, item.id, theirs);
   } else if (isOtherOrder(ours, theirs)) {
     const message = "Head office already has this order with other contents, and that one stands.";
