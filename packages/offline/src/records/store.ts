@@ -10,13 +10,16 @@ export const IN_LIST = "IN (SELECT value FROM json_each(?))";
 /** Few enough that SQLite can store one statement's rows while the next one's are written out. */
 const ROWS_A_STATEMENT = 1000;
 
-/** Each record stands under the list of its columns, so that SQLite need not parse it to find them. */
+/**
+ * An object in which each record stands under its id or, where its table has more columns, under a
+ * list of them all. SQLite then need not parse the record to find them.
+ */
 function asJsonRows<Name extends Collection>(name: Name, records: readonly Stored<Name>[]): string {
-  const { key, columns = {} } = tables[name];
-  const getters = [key, ...Object.values(columns)];
+  const { key, columns } = tables[name];
+  const getters = [key, ...Object.values(columns ?? {})];
   const rows = records.map((record) => {
-    const values = JSON.stringify(getters.map((get) => get(record)));
-    return `${JSON.stringify(values)}:${JSON.stringify(record)}`;
+    const label = columns ? JSON.stringify(getters.map((get) => get(record))) : key(record);
+    return `${JSON.stringify(label)}:${JSON.stringify(record)}`;
   });
   return `{${rows.join()}}`;
 }
@@ -32,11 +35,11 @@ export async function putRecords<Name extends Collection>(
   source: "server" | "tablet",
 ): Promise<void> {
   const columns = ["id", ...Object.keys(tables[name].columns ?? {})];
+  const values = columns.length > 1 ? columns.map((_, index) => `key ->> ${index}`) : ["key"];
   const pulled = source === "server";
   const updated = ["data", ...columns.slice(1), ...(pulled ? ["generation", "gone"] : [])];
   const upsert = `INSERT INTO ${name} (generation, data, ${columns.join()})
-    SELECT ${pulled ? "(SELECT generation FROM pullState)" : 0}, value,
-      ${columns.map((_, index) => `key ->> ${index}`).join()}
+    SELECT ${pulled ? "(SELECT generation FROM pullState)" : 0}, value, ${values.join()}
     FROM json_each(?) WHERE true
     ON CONFLICT (id) DO UPDATE SET ${updated.map((column) => `${column} = excluded.${column}`).join()}`;
 
