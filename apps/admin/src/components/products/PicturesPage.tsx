@@ -90,7 +90,11 @@ export function PicturesPage(): ReactNode {
             label="Files that were not stored"
             rows={problems}
             columns={[
-              { header: "File", className: "font-medium wrap-anywhere", cell: ({ file }) => file },
+              {
+                header: "File",
+                className: "w-2/5 font-medium wrap-anywhere",
+                cell: ({ file }) => file,
+              },
               { header: "Problem", className: "wrap-anywhere", cell: ({ message }) => message },
             ]}
           />
