@@ -32,17 +32,15 @@ it("takes an order on the keypad with no signal, and delivers it later", async (
 
 it("keeps the draft, and does not call it queued, when the tablet is full at Send", async () => {
   const { disk } = await atThePad();
+  disk.fillAtOutbox();
   await press("Add a case of Orange juice");
-  await screen.findByText("Saved on this tablet");
-  disk.rows(
-    "CREATE TRIGGER full BEFORE INSERT ON outbox BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END",
-  );
   await press("Send");
+  await screen.findByText("Saved on this tablet");
   await screen.findByText(/This tablet could not save that/);
   expect(await runningEngine().drafts.list()).toMatchObject([{ total: 2400 }]);
   expect(await runningEngine().outbox.list()).toEqual([]);
 
-  disk.rows("DROP TRIGGER full");
+  disk.makeRoom();
   await press("Send");
   expect(await screen.findByText("Waiting on this tablet")).toBeVisible();
 });

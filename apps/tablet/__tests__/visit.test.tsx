@@ -36,10 +36,10 @@ it("keeps a call's notes when the tablet is full, and stores the call before ask
     office.updateSettings({ io83NextCallPrompt: true }),
   );
   const calls = () => runningEngine().calls.recent(customer.id, 5);
-  const notes = "好".repeat(2000);
+  const notes = "Wants the spring range. 好";
   await press("Record Call");
   await type("Notes", notes);
-  disk.fill();
+  disk.fillAtOutbox();
   await press("Save");
   await screen.findByText(/This tablet could not save that/);
   expect(await calls()).toEqual([]);

@@ -135,8 +135,12 @@ export class DraftStore {
       storage: failed ? "failed" : "saving",
     });
     const error = await this.engine.drafts.save(draft).then(() => null, messageOf);
-    if (!error && !failed) await new Promise((resolve) => setTimeout(resolve, STEADY_MS));
-    if (draft === this.draft) this.state.setState({ storage: error ? "failed" : "saved", error });
+    const show = (change: Partial<DraftState>): void => {
+      if (draft === this.draft) this.state.setState(change);
+    };
+    if (error || failed) return show({ storage: error ? "failed" : "saved", error });
+    show({ error: null });
+    setTimeout(() => show({ storage: "saved" }), STEADY_MS);
   }
 
   private async close(finish: () => Promise<void>): Promise<boolean> {

@@ -1,5 +1,6 @@
 // Puts the stand-in device in the place of every native module that the app's shell uses.
 import { configure } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 
 jest.mock("expo-sqlite", () => require("./device").device.sqlite);
@@ -34,4 +35,5 @@ jest.mock("react-native-sortables", () => {
   return { __esModule: true, default: { Grid, Handle: Plain, Touchable: Plain } };
 });
 
+Dimensions.set({ window: { width: 820, height: 1180, scale: 2, fontScale: 1 } });
 configure({ asyncUtilTimeout: 20_000 });

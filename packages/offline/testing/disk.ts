@@ -51,8 +51,14 @@ export class Disk {
     this.database.exec("VACUUM; PRAGMA max_page_count = 1");
   }
 
+  /** Full at the last step of queuing, however little is written. */
+  fillAtOutbox(): void {
+    this.database.exec(`CREATE TRIGGER full BEFORE INSERT ON outbox
+      BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END`);
+  }
+
   makeRoom(): void {
-    this.database.exec("PRAGMA max_page_count = 1000000");
+    this.database.exec("PRAGMA max_page_count = 1000000; DROP TRIGGER IF EXISTS full");
   }
 
   /** Looks at the database behind the engine's back. */
