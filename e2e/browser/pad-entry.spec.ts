@@ -163,9 +163,11 @@ test("the keypad prices a line, converts splits and refuses what is not a quanti
   }
   for (const key of ["Clear", "1"]) await button(keypad, key).click();
   await field("Splits").click();
+  const keysBefore = await button(keypad, "7").boundingBox();
   for (const key of ["1", "7"]) await button(keypad, key).click();
   await expect(keypad).toContainText("Splits must be under case size");
-  await button(keypad, "Convert to 2 cases + 5 splits").click();
+  await expect.poll(() => button(keypad, "7").boundingBox()).toEqual(keysBefore);
+  await keypad.getByRole("button", { name: "Convert to 2 cases + 5 splits" }).click();
   await expect(page.getByTestId("line-total")).toHaveText("£60.50");
   await button(keypad, "Done").click();
 

@@ -3,23 +3,22 @@ import {
   type Money,
   type Quantity,
   SPLITS_UNDER_CASE_SIZE,
-  describeQuantity,
   inWholeCases,
   isNothing,
-  priceLine,
   quantityProblem,
 } from "@sales-crm/domain";
 import { type ReactNode, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { NO_CHARGE, describeTerms } from "@/components/orders/wording";
-import { Button, ButtonRow, Notice, Sheet, Text } from "@/components/ui";
+import { describeTerms } from "@/components/orders/wording";
+import { Button, ButtonRow, Sheet } from "@/components/ui";
 import { space } from "@/lib/design";
 import type { DraftStore } from "@/stores/draft";
 
 import { FigureField } from "./FigureField";
 import { type Key, afterKey, keypadSchema, toKeypadValues } from "./keypad-form";
+import { ConvertOffer, LineTotal } from "./KeypadOutcome";
 import { Keys } from "./Keys";
 import type { KeypadRequest } from "./pad";
 import { lineTypeTones, packSize } from "./wording";
@@ -52,14 +51,15 @@ function QuantityForm({ store, request, money, onClose }: KeypadProps): ReactNod
     defaultValues: toKeypadValues(line),
     mode: "onChange",
   });
-  const [unit, setUnit] = useState(request.unit ?? "cases");
+  const [unit, setUnit] = useState(
+    request.unit ?? (line.cases === 0 && line.splits > 0 ? "splits" : "cases"),
+  );
   const replacing = useRef(true);
 
   const quantity = keypadSchema.safeParse(watch()).data;
   const tooManySplits =
     quantity && quantityProblem(quantity, line.caseSize) === SPLITS_UNDER_CASE_SIZE;
   const converted = tooManySplits ? inWholeCases(quantity, line.caseSize) : null;
-  const onSale = line.lineType === "sale";
   const tone = lineTypeTones[line.lineType];
   const units: (keyof Quantity)[] =
     line.caseSize > 1 || line.splits > 0 ? ["cases", "splits"] : ["cases"];
@@ -97,24 +97,11 @@ function QuantityForm({ store, request, money, onClose }: KeypadProps): ReactNod
         ))}
       </View>
       <Keys onKey={press} />
-      {converted && (
-        <>
-          <Notice message={SPLITS_UNDER_CASE_SIZE} />
-          <Button
-            variant="tinted"
-            label={`Convert to ${describeQuantity(converted)}`}
-            onPress={() => reset(toKeypadValues(converted))}
-          />
-        </>
+      {converted ? (
+        <ConvertOffer to={converted} onPress={() => reset(toKeypadValues(converted))} />
+      ) : (
+        <LineTotal line={line} quantity={quantity} money={money} />
       )}
-      <View style={[styles.row, styles.total]}>
-        <Text variant="section" tone={onSale ? "text" : "green"}>
-          {onSale ? "Line total" : "Distribution"}
-        </Text>
-        <Text testID="line-total" variant="title" tone={onSale ? "text" : "green"}>
-          {!onSale ? NO_CHARGE : quantity ? money(priceLine({ ...line, ...quantity })) : "–"}
-        </Text>
-      </View>
       <ButtonRow>
         {!isNothing(line) && (
           <Button
@@ -133,5 +120,4 @@ function QuantityForm({ store, request, money, onClose }: KeypadProps): ReactNod
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: space.sm },
-  total: { flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
 });

@@ -48,6 +48,8 @@ export function PromptHost(): ReactNode {
             role="status"
             duration={toast.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
             action={toast.action}
+            // It lies over the products, and must not swallow a tap on one.
+            pointerEvents={toast.action ? "box-none" : "none"}
             onDismiss={dismissToast}
             wrapperStyle={styles.place}
             style={styles.toast}
