@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { Portal } from "react-native-paper";
 
 import { NextCallPrompt } from "@/components/calls/NextCallPrompt";
+// Routes load when first opened. The pad's code is loaded now, before a buyer is waiting for it.
+import "@/components/pad/OrderPadScreen";
 import { BehindDialogs } from "@/components/ui/Dialog";
 import { useCatalogueAhead } from "@/lib/catalogue";
 import { useSettingsQuery } from "@/lib/engine";
