@@ -29,7 +29,7 @@ test("waiting work of every kind is counted and listed, and goes with no tap", a
   await tablet.banner.click();
   await expect(tablet.outboxBadge).toHaveText("2");
   await expect(outboxItem(page, "Customer N1")).toContainText(
-    /\d+ attempts?.*No connection to head office/,
+    /\d+\sattempts?.*No connection to head office/,
   );
   await expect(outboxItem(page, orderReference(orderId))).toContainText(
     /Corner Shop.*(just now|min ago).*as soon as head office has this new customer.*£24\.00.*Queued/,

@@ -28,8 +28,14 @@ export const test = base.extend<Fixtures>({
 
   company: async ({ server, companySize }, use) => use(await createCompany(server, companySize)),
 
-  tablet: async ({ server, viewport, colorScheme, timezoneId, hasTouch }, use) => {
-    const tablet = await Tablet.launch(server.url, { viewport, colorScheme, timezoneId, hasTouch });
+  tablet: async ({ server, viewport, colorScheme, timezoneId, hasTouch, serviceWorkers }, use) => {
+    const tablet = await Tablet.launch(server.url, {
+      viewport,
+      colorScheme,
+      timezoneId,
+      hasTouch,
+      serviceWorkers,
+    });
     await use(tablet);
     await tablet.close();
     expect(tablet.pageErrors).toEqual([]);

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 
 import { Icon, type IconName, Text, Touchable } from "@/components/ui";
-import { type Tone, radius, space, themedStyles, usePalette } from "@/lib/design";
+import { type Tone, radius, space, themedStyles, usePalette, useTextWidth } from "@/lib/design";
 import { useSettings } from "@/lib/engine";
 
 interface Action {
@@ -26,8 +26,7 @@ export function CustomerActions({ customerId }: { customerId: string }): ReactNo
   const styles = useStyles();
   const palette = usePalette();
   const { io69CalendarEnabled } = useSettings();
-  const { width, fontScale } = useWindowDimensions();
-  const crowded = width / fontScale < 700;
+  const crowded = useTextWidth() < 700;
   const flexBasis = crowded ? "30%" : 0;
   return (
     <View style={styles.row}>

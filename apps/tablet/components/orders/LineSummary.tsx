@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ProductPicture } from "@/components/pictures/ProductPicture";
 import { Pill, Text } from "@/components/ui";
-import { space } from "@/lib/design";
+import { space, useIsCramped } from "@/lib/design";
 
 import { NO_CHARGE, lineDetail } from "./wording";
 
@@ -17,10 +17,11 @@ interface LineSummaryProps {
 
 /** A line as it reads in a draft and in a sent order. */
 export function LineSummary({ line, imageUrl, showSku, money }: LineSummaryProps): ReactNode {
+  const cramped = useIsCramped();
   return (
-    <View style={styles.line}>
-      <ProductPicture imageUrl={imageUrl} size="thumbnail" style={styles.picture} />
-      <View style={styles.words}>
+    <View style={cramped ? styles.stacked : styles.line}>
+      {!cramped && <ProductPicture imageUrl={imageUrl} size="thumbnail" style={styles.picture} />}
+      <View style={!cramped && styles.words}>
         <Text variant="strong" style={styles.name}>
           {line.name}
         </Text>
@@ -39,6 +40,7 @@ export function LineSummary({ line, imageUrl, showSku, money }: LineSummaryProps
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: 10, paddingVertical: space.sm },
+  stacked: { paddingVertical: space.sm },
   picture: { width: 42, height: 42 },
   words: { flex: 1 },
   name: { fontSize: 14, lineHeight: 19 },

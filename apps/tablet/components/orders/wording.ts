@@ -7,6 +7,8 @@ import {
   formatCount,
 } from "@sales-crm/domain";
 
+import { joinFacts } from "@/lib/facts";
+
 export const NO_CHARGE = "No charge";
 
 type Format = (amount: Money) => string;
@@ -39,11 +41,9 @@ export function countLines(lines: readonly OrderLine[]): string {
     cases += line.cases;
     splits += line.splits;
   }
-  return [
+  return joinFacts(
     countOf(lines.length, "line"),
     cases > 0 && countOf(cases, "case"),
     splits > 0 && countOf(splits, "split"),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 }

@@ -3,6 +3,7 @@ import type { OutboxEntry, OutboxKind } from "@sales-crm/offline";
 
 import type { IconName } from "@/components/ui";
 import { formatDay, timeAgo } from "@/lib/dates";
+import { joinFacts } from "@/lib/facts";
 
 export const KINDS: Record<OutboxKind, { noun: string; icon: IconName }> = {
   order: { noun: "Order", icon: "receipt-outline" },
@@ -25,13 +26,11 @@ export function nounOf({ kind, recordId, customerCode }: OutboxEntry): string {
 
 /** "Order 3F2A-91C4 · 5 min ago · 2 attempts". */
 export const detailsOf = (entry: OutboxEntry, now: Instant): string =>
-  [
+  joinFacts(
     nounOf(entry),
     timeAgo(entry.queuedAt, now),
     entry.attempts > 0 && countOf(entry.attempts, "attempt"),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 
 /** Why an item that has not failed is still here. */
 export function reasonForWaiting(entry: OutboxEntry, offline: boolean): string {

@@ -4,7 +4,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Screen } from "@/components/ui";
-import { space } from "@/lib/design";
+import { space, useIsCramped } from "@/lib/design";
 import { useMoney } from "@/lib/engine";
 
 import { CataloguePane } from "./CataloguePane";
@@ -28,11 +28,12 @@ export function OrderPadScreen(): ReactNode {
 function OrderPad({ customer, store, habits, catalogue }: OpenDraft & { catalogue: Catalogue }) {
   const money = useMoney();
   const { orderWidth, columns, compact } = usePadLayout();
+  const cramped = useIsCramped();
   const [keypad, openKeypad] = useState<KeypadRequest | null>(null);
   const [shown, showProduct] = useState<Product | null>(null);
   const pad = useMemo(
-    (): Pad => ({ store, catalogue, habits, money, openKeypad, showProduct }),
-    [store, catalogue, habits, money],
+    (): Pad => ({ store, catalogue, habits, money, cramped, openKeypad, showProduct }),
+    [store, catalogue, habits, money, cramped],
   );
   return (
     <Screen scroll={false} width="full">

@@ -42,7 +42,7 @@ export const ProductCard = memo(function ProductCard(props: ProductCellProps): R
           <OtherLine line={cell.otherLine} />
         </View>
       )}
-      <Text variant="strong" numberOfLines={3} style={styles.name}>
+      <Text variant="strong" numberOfLines={pad.cramped ? undefined : 3} style={styles.name}>
         {withSizeUnbroken(product.name)}
       </Text>
       <Text variant="caption" tone="secondary">
@@ -59,7 +59,7 @@ export const ProductCard = memo(function ProductCard(props: ProductCellProps): R
         active={line !== undefined}
         tone={tone}
         onStep={cell.step("cases")}
-        onType={cell.type("cases")}
+        onType={cell.type()}
         style={styles.stepper}
       />
     </View>

@@ -35,11 +35,11 @@ export const ProductRow = memo(function ProductRow(props: ProductRowProps): Reac
       tone={cell.tone}
       onStep={cell.step(unit)}
       onType={cell.type(unit)}
-      style={styles.half}
+      style={pad.cramped ? styles.fullWidth : styles.half}
     />
   );
   const steppers = (
-    <View style={[styles.steppers, stacked && styles.fullWidth]}>
+    <View style={[styles.steppers, stacked && styles.stackedSteppers]}>
       {stepper("cases", "case")}
       {hasSplits || quantity.splits > 0 ? stepper("splits", "split") : <View style={styles.half} />}
     </View>
@@ -53,7 +53,7 @@ export const ProductRow = memo(function ProductRow(props: ProductRowProps): Reac
       <Touchable
         aria-label={`Show ${product.name}, ${product.sku} · ${detail} ${cell.otherLine ? otherLineLabel(cell.otherLine) : ""}`.trim()}
         onPress={() => pad.showProduct(product)}
-        style={styles.product}
+        style={pad.cramped ? styles.fullWidth : styles.product}
       >
         <Text variant="strong" style={styles.name}>
           {product.name}
@@ -137,7 +137,8 @@ const useStyles = themedStyles((palette) => ({
   shrinks: { flexShrink: 1 },
   prices: { alignItems: "flex-end" },
   steppers: { width: 276, flexDirection: "row", gap: space.sm },
-  fullWidth: { width: "100%", gap: 6 },
+  stackedSteppers: { width: "100%", flexWrap: "wrap", gap: 6 },
+  fullWidth: { width: "100%" },
   half: { flex: 1 },
   centred: { flex: 1, alignItems: "center" },
   total: { minWidth: 100, alignItems: "flex-end" },

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-import { space } from "@/lib/design";
+import { space, textScale } from "@/lib/design";
 
 export const CARD_GAP = space.md;
 
@@ -17,7 +17,7 @@ export interface PadLayout {
 
 /** Large system text needs the room that a narrower window would, so widths are divided by it. */
 export function padLayout(window: { width: number; height: number; fontScale: number }): PadLayout {
-  const scale = Math.min(2, Math.max(1, window.fontScale));
+  const scale = textScale(window.fontScale);
   const beside = window.width > window.height && window.width / scale >= 860;
   const orderWidth = beside ? Math.round(Math.min(380, window.width * 0.29) * scale) : null;
   const width = (window.width - 2 * space.lg - (orderWidth ? orderWidth + space.lg : 0)) / scale;

@@ -9,13 +9,15 @@ export interface Pad {
   catalogue: Catalogue;
   habits: Habits;
   money: (amount: Money) => string;
+  /** No two pieces of text fit side by side. */
+  cramped: boolean;
   openKeypad: (request: KeypadRequest) => void;
   showProduct: (product: Product) => void;
 }
 
 export interface KeypadRequest {
   line: OrderLine;
-  /** The figure that is typed first; cases unless given. */
+  /** The figure that is typed first; unless given, cases, or the splits of a line that has only those. */
   unit?: "cases" | "splits";
   onClosed?: () => void;
 }

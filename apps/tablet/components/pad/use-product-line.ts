@@ -32,7 +32,7 @@ interface ProductLine {
   lastQuantity: Quantity | null;
   takeLastQuantity: () => void;
   step: (unit: keyof Quantity) => (by: 1 | -1) => void;
-  type: (unit: keyof Quantity) => () => void;
+  type: (unit?: keyof Quantity) => () => void;
 }
 
 const NOTHING = { cases: 0, splits: 0 };

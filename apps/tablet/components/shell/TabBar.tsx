@@ -1,10 +1,10 @@
 import { countOf } from "@sales-crm/domain";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { type ReactNode, useEffect, useState } from "react";
-import { Keyboard, View, useWindowDimensions } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/ui";
-import { radius, space, themedStyles, usePalette } from "@/lib/design";
+import { radius, space, themedStyles, usePalette, useTextWidth } from "@/lib/design";
 import { useOutboxCounts } from "@/lib/engine";
 
 export const TABS = [
@@ -31,8 +31,7 @@ function useKeyboardShown(): boolean {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
-  const stacked = width < 760 * fontScale;
+  const stacked = useTextWidth() < 760;
   const { waiting, failed } = useOutboxCounts();
   const unsent = waiting + failed;
   if (useKeyboardShown()) return null;

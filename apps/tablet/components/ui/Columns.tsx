@@ -1,14 +1,13 @@
 import { Children, type ReactNode } from "react";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { space } from "@/lib/design";
+import { space, useTextWidth } from "@/lib/design";
 
 const SIDE_BY_SIDE_FROM = 760;
 
 /** Each child is a column of cards: side by side where there is room, else one under the other. */
 export function Columns({ children }: { children: ReactNode }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const wide = width / fontScale >= SIDE_BY_SIDE_FROM;
+  const wide = useTextWidth() >= SIDE_BY_SIDE_FROM;
   return (
     <View style={[styles.stack, wide && styles.row]}>
       {Children.map(children, (column) => (

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { space } from "@/lib/design";
+import { space, useIsCramped } from "@/lib/design";
 import { goBack } from "@/lib/navigation";
 
 import { IconButton } from "./IconButton";
@@ -16,11 +16,12 @@ interface HeaderProps {
 }
 
 export function Header({ title, subtitle, back = false, action }: HeaderProps): ReactNode {
+  const titleVariant = useIsCramped() ? "section" : back ? "title" : "page";
   return (
     <View style={[styles.header, !back && styles.ofTab]}>
       {back && <IconButton icon="chevron-back" label="Back" onPress={goBack} style={styles.back} />}
       <View style={styles.words}>
-        <Text role="heading" variant={back ? "title" : "page"} numberOfLines={2}>
+        <Text role="heading" variant={titleVariant} numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

@@ -1,7 +1,15 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from "react-native";
 
-import { TOUCH_TARGET, font, radius, space, themedStyles, usePalette } from "@/lib/design";
+import {
+  LARGEST_TEXT_SCALE,
+  TOUCH_TARGET,
+  font,
+  radius,
+  space,
+  themedStyles,
+  usePalette,
+} from "@/lib/design";
 
 import { Icon, type IconName } from "./Icon";
 
@@ -29,7 +37,7 @@ export function Input({ icon, trailing, invalid, style, ...props }: InputProps):
       <TextInput
         aria-invalid={invalid}
         placeholderTextColor={palette.secondary}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         {...props}
         onFocus={(event) => {
           setFocused(true);

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, View, useWindowDimensions } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { radius, space, themedStyles, useIsNarrow } from "@/lib/design";
+import { radius, space, textScale, themedStyles, useIsCramped, useIsNarrow } from "@/lib/design";
 
 import { Dialog } from "./Dialog";
 import { IconButton } from "./IconButton";
@@ -39,6 +39,8 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const atBottom = useIsNarrow() || docked;
+  const cramped = useIsCramped();
+  const scale = textScale(useWindowDimensions().fontScale);
   const { bottom } = useSafeAreaInsets();
   return (
     <Portal>
@@ -47,7 +49,7 @@ export function Sheet({
         onDismiss={onClose}
         overlayAccessibilityLabel="Dismiss"
         style={atBottom ? styles.bottomPlace : styles.centrePlace}
-        contentContainerStyle={[styles.frame, fill && styles.fill, { maxWidth }]}
+        contentContainerStyle={[styles.frame, fill && styles.fill, { maxWidth: maxWidth * scale }]}
       >
         <Dialog
           onClose={onClose}
@@ -60,7 +62,7 @@ export function Sheet({
         >
           <View style={styles.header}>
             <View style={styles.fill}>
-              <Text role="heading" aria-level={2} variant="title" numberOfLines={3}>
+              <Text role="heading" aria-level={2} variant={cramped ? "section" : "title"}>
                 {title}
               </Text>
               {subtitle ? (

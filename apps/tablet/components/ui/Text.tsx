@@ -1,7 +1,13 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 
-import { type TextVariant, type Tone, themedStyles, typeScale } from "@/lib/design";
+import {
+  LARGEST_TEXT_SCALE,
+  type TextVariant,
+  type Tone,
+  themedStyles,
+  typeScale,
+} from "@/lib/design";
 
 type TextTone = Tone | "text" | "secondary" | "onSolid";
 
@@ -14,7 +20,7 @@ export function Text({ variant = "body", tone = "text", style, ...props }: TextP
   const colours = useColours();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       {...props}
       style={[variants[variant], colours[tone], style]}
     />

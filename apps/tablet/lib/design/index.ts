@@ -1,2 +1,9 @@
-export { themedStyles, useIsNarrow, usePalette } from "./theme";
+export {
+  textScale,
+  themedStyles,
+  useIsCramped,
+  useIsNarrow,
+  usePalette,
+  useTextWidth,
+} from "./theme";
 export * from "./tokens";

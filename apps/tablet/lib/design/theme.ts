@@ -1,7 +1,7 @@
 import { createContext, useContext } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
-import { type Palette, darkPalette, lightPalette } from "./tokens";
+import { LARGEST_TEXT_SCALE, type Palette, darkPalette, lightPalette } from "./tokens";
 
 export const PaletteContext = createContext(lightPalette);
 
@@ -18,5 +18,18 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
-/** True in split view and on a phone. */
-export const useIsNarrow = (): boolean => useWindowDimensions().width < 600;
+/** How much larger the system draws text, within what our text allows. */
+export const textScale = (fontScale: number): number =>
+  Math.min(LARGEST_TEXT_SCALE, Math.max(1, fontScale));
+
+/** The window's width as text feels it: large text needs the room that a narrower window would. */
+export function useTextWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / textScale(fontScale);
+}
+
+/** True in split view, on a phone, and with large text. */
+export const useIsNarrow = (): boolean => useTextWidth() < 600;
+
+/** True with large text in a narrow window, where no two pieces of text fit side by side. */
+export const useIsCramped = (): boolean => useTextWidth() < 260;

@@ -7,6 +7,8 @@ export const radius = { control: 12, card: 16, sheet: 20, round: 999 } as const;
 /** The least height and width of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 
+export const LARGEST_TEXT_SCALE = 2;
+
 /** Android picks a bundled font by its family name alone, so each weight is a family. */
 export const font = {
   regular: "Inter_400Regular",
