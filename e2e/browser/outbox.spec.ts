@@ -32,7 +32,7 @@ test("waiting work of every kind is counted and listed, and goes with no tap", a
     /\d+\sattempts?.*No connection to head office/,
   );
   await expect(outboxItem(page, orderReference(orderId))).toContainText(
-    /Corner Shop.*(just now|min ago).*as soon as head office has this new customer.*£24\.00.*Queued/,
+    /Corner Shop.*(just\snow|min\sago).*as soon as head office has this new customer.*£24\.00.*Queued/,
   );
   await expectAccessible(page);
 
