@@ -50,9 +50,14 @@ export const DraftLines = memo(function DraftLines({
   const lines = useDraft(pad.store, (state) => state.roster);
   const rows = useMemo(() => inSections(lines), [lines]);
 
+  // A jump: gliding down a long order would draw every line on the way.
   const scrollTo = useCallback(
     (line: OrderLine, viewPosition = 0.5) =>
-      void list.current?.scrollToIndex({ index: indexOf(rows, line), viewPosition }),
+      void list.current?.scrollToIndex({
+        index: indexOf(rows, line),
+        viewPosition,
+        animated: false,
+      }),
     [rows],
   );
   useImperativeHandle(ref, () => ({ scrollTo }), [scrollTo]);
