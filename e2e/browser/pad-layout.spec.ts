@@ -83,6 +83,25 @@ test("a quantity stays with its product through scrolling, switching and rotatin
   await expect(figure(page, name)).toHaveText("5");
 });
 
+test("scrolling leads to the catalogue's last product, and a switch keeps that place", async ({
+  tablet,
+  company,
+}) => {
+  const { page } = tablet;
+  const last = company.products
+    .map(({ name, sku }) => `${name}, ${sku}`)
+    .sort()
+    .at(-1);
+  await signInToPad(tablet, company);
+  await expect(async () => {
+    await scrollProducts(page, 1_000_000);
+    expect(await cellsInView(page)).toContain(last);
+  }).toPass();
+  const [top] = await cellsInView(page);
+  await choice(page, "List").click();
+  await expect.poll(() => cellsInView(page)).toContain(top);
+});
+
 for (const colorScheme of ["light", "dark"]) {
   test(`every layout is within reach and accessible, in ${colorScheme}`, async ({
     tablet,

@@ -17,6 +17,9 @@ import { CARD_GAP } from "./layout";
 import type { Pad } from "./pad";
 import { ProductCard } from "./ProductCard";
 import { ProductColumns, ProductRow } from "./ProductRow";
+import { useGrowingList } from "./use-growing-list";
+
+const SCREENS_AHEAD = 4;
 
 interface ProductListProps {
   pad: Pad;
@@ -40,6 +43,7 @@ export const ProductList = memo(function ProductList({
   const list = useRef<FlashListRef<Product>>(null);
   /** The product at the top, which stays there when the mode or the columns change. */
   const place = useRef(0);
+  const [reached, reachFurther] = useGrowingList(products, listing);
 
   useLayoutEffect(() => {
     place.current = 0;
@@ -74,9 +78,11 @@ export const ProductList = memo(function ProductList({
     <PlacedList
       key={`${columns} ${compact}`}
       ref={list}
-      startAt={Math.min(place.current, products.length - 1)}
+      startAt={Math.min(place.current, reached.length - 1)}
       testID="products"
-      data={products}
+      data={reached}
+      onEndReached={reachFurther}
+      onEndReachedThreshold={SCREENS_AHEAD}
       numColumns={columns ?? 1}
       renderItem={renderItem}
       onScroll={notePlace}
