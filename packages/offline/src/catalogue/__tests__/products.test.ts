@@ -1,5 +1,5 @@
 import { money } from "@sales-crm/domain";
-import { expect, it, onTestFinished } from "vitest";
+import { expect, it, onTestFinished, vi } from "vitest";
 
 import { signedInTablet } from "../../../testing";
 
@@ -18,9 +18,9 @@ it("reads nothing again until a product changes", async () => {
   const { engine, tablet } = await tabletWith(3);
   const first = await engine.products.load();
   await tablet.sync();
-  const { statements } = tablet.disk;
+  const query = vi.spyOn(tablet.disk, "rows");
   expect(await engine.products.load()).toBe(first);
-  expect(tablet.disk.statements).toBe(statements);
+  expect(query).not.toHaveBeenCalled();
 });
 
 it("follows a sync, and holds only what is sold", async () => {
