@@ -94,10 +94,7 @@ describe("SQLite", () => {
     await act(async () => router.push("/customers/new"));
     await type("Name", "Corner Shop");
     await type("Code", "C001");
-    const disk = device.disks.get(`user-${rep.id}.db`);
-    disk.rows(
-      "CREATE TRIGGER full BEFORE INSERT ON outbox BEGIN SELECT raise(FAIL, 'disk is full'); END",
-    );
+    device.disks.get(`user-${rep.id}.db`).fillAtOutbox();
     await press("Save");
     await screen.findByText(/storage may be full/);
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Corner Shop");

@@ -23,7 +23,6 @@ export interface Pulled {
   deletions: Record<Collection, string[]>;
   cursor: string;
   epoch: string;
-  pages: number;
 }
 
 /** Every page of one sync, joined, without the engine. */
@@ -52,5 +51,5 @@ export async function pullAll(
       whole.deletions[name].push(...deletions[name]);
     }
   }
-  return { ...whole, pages: pages.length };
+  return whole;
 }

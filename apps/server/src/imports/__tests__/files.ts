@@ -6,10 +6,10 @@ import { readTable } from "../reading/table";
 
 export const PRODUCT_HEADER = "SKU,Name,Case size,Case price,Unit price";
 
-export const productsCsv = (count, casePrice = "24.00", prefix = "P") =>
+export const productsCsv = (count) =>
   [
     PRODUCT_HEADER,
-    ...Array.from({ length: count }, (_, n) => `${prefix}${n},Product ${n},12,${casePrice},2.50`),
+    ...Array.from({ length: count }, (_, n) => `P${n},Product ${n},12,24.00,2.50`),
   ].join("\n");
 
 export async function read(kind, file, columns?) {
