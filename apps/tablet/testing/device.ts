@@ -12,7 +12,8 @@ class Device {
   readonly sqlite = {
     openDatabaseAsync: async (name: string) => {
       if (!this.disks.has(name)) this.disks.set(name, new Disk());
-      const connection = this.disks.get(name)!.connect();
+      const disk = this.disks.get(name)!;
+      const connection = disk.connect();
       return {
         execAsync: connection.exec,
         getAllAsync: (sql: string) => connection.query(sql, []),
@@ -21,7 +22,7 @@ class Device {
           finalizeAsync: async () => {},
           executeAsync: async (params: (string | number | null)[]) => {
             const rows = await connection.query(sql, params);
-            return { getAllAsync: async () => rows };
+            return { changes: disk.lastChanges, getAllAsync: async () => rows };
           },
         }),
       };

@@ -25,6 +25,7 @@ export class Disk {
     const connection: SqlConnection = {
       exec: (sql) => run(() => this.database.exec(sql)),
       query: (sql, params) => run(() => this.rows(sql, ...params)),
+      run: (sql, params) => connection.query(sql, params).then(() => this.lastChanges),
       close: async () => void (this.connection === connection && this.crash()),
     };
     this.connection = connection;
@@ -73,6 +74,11 @@ export class Disk {
       statement.finalize();
       throw error;
     }
+  }
+
+  /** How many rows the last write changed. */
+  get lastChanges(): number {
+    return this.rows<{ changes: number }>("SELECT changes() AS changes")[0]!.changes;
   }
 
   /** Frees SQLite's memory, which the garbage collector does not. */

@@ -14,20 +14,28 @@ export async function openUserDatabase(userId: string): Promise<SqlConnection> {
 
   // Every call crosses to another thread, so a statement is prepared only once. Closing frees them.
   const statements = new Map<string, SQLiteStatement>();
+  async function execute<Result>(
+    sql: string,
+    work: (statement: SQLiteStatement) => Promise<Result>,
+  ): Promise<Result> {
+    const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+    statements.set(sql, statement);
+    try {
+      return await work(statement);
+    } catch (error) {
+      // A statement remembers its failure, and would report it again when the database closes.
+      statements.delete(sql);
+      await statement.finalizeAsync().catch(() => undefined);
+      throw error;
+    }
+  }
+
   return {
     exec: (sql) => database.execAsync(sql),
-    async query<Row>(sql: string, params: SqlValue[]) {
-      const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
-      statements.set(sql, statement);
-      try {
-        return await (await statement.executeAsync<Row>(params)).getAllAsync();
-      } catch (error) {
-        // A statement remembers its failure, and would report it again when the database closes.
-        statements.delete(sql);
-        await statement.finalizeAsync().catch(() => undefined);
-        throw error;
-      }
-    },
+    query: <Row>(sql: string, params: SqlValue[]) =>
+      execute(sql, async (statement) => (await statement.executeAsync<Row>(params)).getAllAsync()),
+    run: (sql, params) =>
+      execute(sql, async (statement) => (await statement.executeAsync(params)).changes),
     async close() {
       const tables = await database
         .getAllAsync("SELECT 1 FROM sqlite_schema LIMIT 1")

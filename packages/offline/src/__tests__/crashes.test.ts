@@ -93,11 +93,25 @@ it("the app is killed between any two statements of the recovery from a restore"
 it("the app is killed with a half-entered order: it is there to the last saved quantity", async () => {
   const { tablet, engine, shop, product } = await inTheField();
   const saved = await tablet.draft(shop.id, [aLine(product, { cases: 2, splits: 5 })]);
-  tablet.disk.crashAfter(2);
+  tablet.disk.crashAfter(0);
   const unsaved = engine.drafts.save({ ...saved, lines: [aLine(product, { cases: 3 })] });
   await expect(unsaved).rejects.toThrow();
   await tablet.restart();
   expect(await tablet.engine.drafts.openFor(shop.id)).toEqual(saved);
+});
+
+it("storage is full at an edit: a clear error, and the same edit is stored once there is room", async () => {
+  const { tablet, engine, shop, products } = await inTheField({ products: 40 });
+  const saved = await tablet.draft(shop.id, products.slice(0, 2));
+  const edited = { ...saved, lines: products.map((product) => aLine(product)) };
+  tablet.disk.fill();
+  await expect(engine.drafts.save(edited)).rejects.toThrow(StorageError);
+  expect(await engine.drafts.find(saved.id)).toEqual(saved);
+
+  tablet.disk.makeRoom();
+  await engine.drafts.save(edited);
+  await tablet.restart();
+  expect(await tablet.engine.drafts.find(saved.id)).toEqual(edited);
 });
 
 it("storage is full at Send: a clear error, and the draft is intact and not queued", async () => {

@@ -44,6 +44,13 @@ export class LocalDatabase {
     return result;
   }
 
+  /** A lone statement is its own transaction, and one trip to SQLite's thread. True if it changed a row. */
+  async writeOne(topic: Topic, sql: string, ...params: SqlValue[]): Promise<boolean> {
+    const rows = await this.inTurn(() => storing(this.connection.run(sql, params)));
+    if (rows > 0) this.changes.emit(new Set([topic]));
+    return rows > 0;
+  }
+
   close(): Promise<void> {
     return this.inTurn(() => this.connection.close());
   }

@@ -31,6 +31,15 @@ export interface DraftSummary {
 
 const ALREADY_SENT = "This order has been sent and can no longer be changed.";
 
+/** A reopened draft may share its id with an order that a pull brought. The server settles that. */
+const SENT_ORDER =
+  "SELECT 1 FROM orders WHERE id = ?1 AND NOT EXISTS (SELECT 1 FROM drafts WHERE id = ?1)";
+
+const PUT_UNLESS_SENT = `
+  INSERT INTO drafts (id, customerId, updatedAt, data)
+  SELECT ?1, ?2, ?3, ?4 WHERE NOT EXISTS (${SENT_ORDER})
+  ON CONFLICT (id) DO UPDATE SET updatedAt = ?3, data = ?4`;
+
 export class Drafts {
   constructor(private readonly context: Context) {}
 
@@ -84,12 +93,12 @@ export class Drafts {
   }
 
   /** Resolves once the draft is on disk. A blank draft is not kept. */
-  save(draft: Draft): Promise<void> {
-    return this.context.database.write(async (tx) => {
-      if (isBlank(draft)) return deleteDraft(tx, draft.id);
-      if (await wasSent(tx, draft.id)) throw new RuleError(ALREADY_SENT);
-      await putDraft(tx, draft, this.context.clock.now());
-    });
+  async save(draft: Draft): Promise<void> {
+    if (isBlank(draft)) return this.discard(draft.id);
+    const { database, clock } = this.context;
+    const columns = columnsOf(draft, clock.now());
+    const stored = await database.writeOne("drafts", PUT_UNLESS_SENT, ...columns);
+    if (!stored) throw new RuleError(ALREADY_SENT);
   }
 
   discard(id: string): Promise<void> {
@@ -135,7 +144,8 @@ export class Drafts {
       const draft = { id, customerId, createdAt, note: note ?? "", lines, refusal: item.refusal };
       await removeItem(tx, item.id);
       await deleteRecord(tx, "orders", id);
-      await putDraft(tx, draft, this.context.clock.now());
+      await tx.query(PUT_UNLESS_SENT, ...columnsOf(draft, this.context.clock.now()));
+      tx.touch("drafts");
       return draft;
     });
   }
@@ -153,25 +163,12 @@ async function findDraft(
   return row ? (JSON.parse(row.data) as Draft) : null;
 }
 
-/** A reopened draft may share its id with an order that a pull brought. The server settles that. */
 async function wasSent(reader: Reader, id: string): Promise<boolean> {
-  const rows = await reader.query(
-    "SELECT 1 FROM orders WHERE id = ?1 AND NOT EXISTS (SELECT 1 FROM drafts WHERE id = ?1)",
-    id,
-  );
-  return rows.length > 0;
+  return (await reader.query(SENT_ORDER, id)).length > 0;
 }
 
-async function putDraft(tx: Transaction, draft: Draft, now: Instant): Promise<void> {
-  await tx.query(
-    `INSERT INTO drafts (id, customerId, updatedAt, data) VALUES (?1, ?2, ?3, ?4)
-     ON CONFLICT (id) DO UPDATE SET updatedAt = ?3, data = ?4`,
-    draft.id,
-    draft.customerId,
-    now,
-    JSON.stringify(draft),
-  );
-  tx.touch("drafts");
+function columnsOf(draft: Draft, now: Instant): SqlValue[] {
+  return [draft.id, draft.customerId, now, JSON.stringify(draft)];
 }
 
 async function deleteDraft(tx: Transaction, id: string): Promise<void> {
