@@ -1,18 +1,12 @@
 import type { ReactNode } from "react";
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from "react-native";
+import { Pressable, StyleSheet, type ViewProps } from "react-native";
 
 import { haptics } from "@/lib/device/haptics";
 
-interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
+export interface TouchableProps extends ViewProps {
   "aria-label": string;
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
+  disabled?: boolean;
 }
 
 /** The base of everything that can be tapped: it has a name, gives way, and ticks. */
