@@ -6,7 +6,7 @@ import { ProductPicture } from "@/components/pictures/ProductPicture";
 import { Pill, Text } from "@/components/ui";
 import { space, useIsCramped } from "@/lib/design";
 
-import { NO_CHARGE, lineDetail } from "./wording";
+import { NO_CHARGE, lineDetail, withSizeUnbroken } from "./wording";
 
 interface LineSummaryProps {
   line: OrderLine;
@@ -23,7 +23,7 @@ export function LineSummary({ line, imageUrl, showSku, money }: LineSummaryProps
       {!cramped && <ProductPicture imageUrl={imageUrl} size="thumbnail" style={styles.picture} />}
       <View style={!cramped && styles.words}>
         <Text variant="strong" style={styles.name}>
-          {line.name}
+          {withSizeUnbroken(line.name)}
         </Text>
         <Text variant="caption" tone="secondary">
           {lineDetail(line, showSku, money)}

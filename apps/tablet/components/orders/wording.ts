@@ -47,3 +47,7 @@ export function countLines(lines: readonly OrderLine[]): string {
     splits > 0 && countOf(splits, "split"),
   );
 }
+
+/** Keeps "750 ml" on one line. */
+export const withSizeUnbroken = (name: string): string =>
+  name.replace(/(\d) (?=[a-z]{1,2}$)/i, "$1\u00a0");

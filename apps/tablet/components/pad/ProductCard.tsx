@@ -1,7 +1,7 @@
 import { type ReactNode, memo } from "react";
 import { View } from "react-native";
 
-import { NO_CHARGE } from "@/components/orders/wording";
+import { NO_CHARGE, withSizeUnbroken } from "@/components/orders/wording";
 import { ProductPicture } from "@/components/pictures/ProductPicture";
 import { Text, Touchable } from "@/components/ui";
 import { radius, space, themedStyles, usePalette } from "@/lib/design";
@@ -10,7 +10,7 @@ import { LastQuantity, OtherLine } from "./CellBadges";
 import { CARD_GAP } from "./layout";
 import { Stepper } from "./Stepper";
 import { type ProductCellProps, useProductLine } from "./use-product-line";
-import { packSize, shortQuantity, withSizeUnbroken } from "./wording";
+import { packSize, shortQuantity } from "./wording";
 
 export const ProductCard = memo(function ProductCard(props: ProductCellProps): ReactNode {
   const { pad, product, lineType } = props;

@@ -23,7 +23,3 @@ export const otherLineLabel = (line: OrderLine): string =>
 
 export const packSize = (caseSize: number): string =>
   caseSize === 1 ? "single" : `case of ${formatCount(caseSize)}`;
-
-/** Keeps "750 ml" on one line. */
-export const withSizeUnbroken = (name: string): string =>
-  name.replace(/(\d) (?=[a-z]{1,2}$)/i, "$1\u00a0");

@@ -2,7 +2,8 @@ import type { Money, Product } from "@sales-crm/domain";
 import { type ReactNode, memo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { packSize, withSizeUnbroken } from "@/components/pad/wording";
+import { withSizeUnbroken } from "@/components/orders/wording";
+import { packSize } from "@/components/pad/wording";
 import { ProductPicture } from "@/components/pictures/ProductPicture";
 import { Card, Text } from "@/components/ui";
 import { radius, space } from "@/lib/design";
