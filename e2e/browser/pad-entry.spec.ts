@@ -135,6 +135,7 @@ test("search ignores order, case, accents and the chosen chip, and puts an exact
   await expect(productCells(page)).toHaveCount(2);
   await productSearch(page).fill("77");
   await expect(productCells(page).first()).toHaveAccessibleName(`${twin.name}, 77`);
+  await expect(button(page, `Add a case of ${twin.name}, 77`)).toBeVisible();
 
   await enterLine(page, { sku: "770", cases: 1 });
   await expect(orderLines(page)).toContainText("770");

@@ -26,12 +26,12 @@ export const ProductCard = memo(function ProductCard(props: ProductCellProps): R
       aria-label={`${product.name}, ${product.sku}`}
       style={[styles.card, line && { borderColor: palette[tone].fill }]}
     >
-      <Touchable aria-label={`Show ${product.name}`} onPress={() => pad.showProduct(product)}>
+      <Touchable aria-label={`Show ${cell.spokenName}`} onPress={() => pad.showProduct(product)}>
         <ProductPicture imageUrl={product.imageUrl} size="thumbnail" style={styles.picture} />
       </Touchable>
       {cell.lastQuantity && (
         <LastQuantity
-          productName={product.name}
+          productName={cell.spokenName}
           quantity={cell.lastQuantity}
           onPress={cell.takeLastQuantity}
           style={styles.last}
@@ -52,7 +52,7 @@ export const ProductCard = memo(function ProductCard(props: ProductCellProps): R
         {` ${packSize(terms.caseSize)}\n${each}${product.sku}`}
       </Text>
       <Stepper
-        productName={product.name}
+        productName={cell.spokenName}
         unit="case"
         count={cell.quantity.cases}
         figure={shortQuantity(cell.quantity)}

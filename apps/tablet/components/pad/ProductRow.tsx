@@ -27,7 +27,7 @@ export const ProductRow = memo(function ProductRow(props: ProductRowProps): Reac
 
   const stepper = (unit: keyof Quantity, one: "case" | "split"): ReactNode => (
     <Stepper
-      productName={product.name}
+      productName={cell.spokenName}
       unit={one}
       count={quantity[unit]}
       figure={stacked ? countOf(quantity[unit], one) : formatCount(quantity[unit])}
@@ -86,7 +86,7 @@ export const ProductRow = memo(function ProductRow(props: ProductRowProps): Reac
         ) : (
           cell.lastQuantity && (
             <LastQuantity
-              productName={product.name}
+              productName={cell.spokenName}
               quantity={cell.lastQuantity}
               onPress={cell.takeLastQuantity}
             />

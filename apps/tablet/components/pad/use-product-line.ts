@@ -21,6 +21,8 @@ export interface ProductCellProps {
 }
 
 interface ProductLine {
+  /** For a screen reader: with the SKU where another product has the same name. */
+  spokenName: string;
   line: OrderLine | undefined;
   /** The product's line of the other type. */
   otherLine: OrderLine | undefined;
@@ -46,6 +48,9 @@ export function useProductLine({ pad, product, lineType }: ProductCellProps): Pr
   const past = lineType === "sale" ? habits.usual.get(product.id) : undefined;
   const last = past && quantityAgain(past, product);
   return {
+    spokenName: pad.catalogue.sharesName(product.id)
+      ? `${product.name}, ${product.sku}`
+      : product.name,
     line,
     otherLine,
     quantity,
