@@ -1,7 +1,7 @@
 import type { PictureSize } from "@sales-crm/domain";
 import { Image } from "expo-image";
 import { type ReactNode, memo, useSyncExternalStore } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type ImageStyle, type StyleProp, View } from "react-native";
 
 import { Icon } from "@/components/ui";
 import { radius, themedStyles } from "@/lib/design";
@@ -12,7 +12,7 @@ interface ProductPictureProps {
   imageUrl: string | null;
   size: PictureSize;
   /** Gives it its width and height. */
-  style?: StyleProp<ViewStyle>;
+  style?: StyleProp<ImageStyle>;
 }
 
 /** Shows what the tablet has stored, or a placeholder. It never asks the server. */
@@ -26,22 +26,27 @@ export const ProductPicture = memo(function ProductPicture({
   const name = useSyncExternalStore(pictures.subscribe, () =>
     imageUrl ? pictures.nameToShow(imageUrl, size) : null,
   );
-  return (
-    <View aria-hidden style={[styles.frame, name ? styles.paper : styles.placeholder, style]}>
-      {name ? (
-        <StoredPicture name={name} onLost={pictures.lost} />
-      ) : (
-        <Icon name="image-outline" size={size === "slide" ? 64 : 24} />
-      )}
+  return name ? (
+    <StoredPicture name={name} onLost={pictures.lost} style={[styles.frame, styles.paper, style]} />
+  ) : (
+    <View aria-hidden style={[styles.frame, styles.placeholder, style]}>
+      <Icon name="image-outline" size={size === "slide" ? 64 : 24} />
     </View>
   );
 });
 
-function StoredPicture({ name, onLost }: { name: string; onLost: (name: string) => void }) {
+interface StoredPictureProps {
+  name: string;
+  onLost: (name: string) => void;
+  style: StyleProp<ImageStyle>;
+}
+
+function StoredPicture({ name, onLost, style }: StoredPictureProps): ReactNode {
   const uri = usePictureUri(name, onLost);
-  if (!uri) return null;
+  if (!uri) return <View style={style} />;
   return (
     <Image
+      aria-hidden
       source={uri}
       recyclingKey={name}
       contentFit="contain"
@@ -50,7 +55,7 @@ function StoredPicture({ name, onLost }: { name: string; onLost: (name: string) 
       loading="eager"
       accessibilityLabel=""
       onError={() => onLost(name)}
-      style={StyleSheet.absoluteFill}
+      style={style}
     />
   );
 }
