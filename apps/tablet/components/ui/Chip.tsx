@@ -26,7 +26,11 @@ export function Chip({ label, count, selected, onPress }: ChipProps): ReactNode 
       style={styles.target}
     >
       <View style={[styles.chip, selected && styles.selected]}>
-        <Text variant="label" tone={selected ? "blue" : "text"}>
+        <Text
+          variant="label"
+          tone={selected ? "blue" : "text"}
+          style={count !== undefined && styles.counting}
+        >
           {text}
         </Text>
       </View>
@@ -48,4 +52,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.neutral.tint,
   },
   selected: { borderColor: palette.blue.fill, backgroundColor: palette.blue.tint },
+  // Digits of one width, so that the chips beside it stay where they are as it counts.
+  counting: { fontVariant: ["tabular-nums"] },
 }));
