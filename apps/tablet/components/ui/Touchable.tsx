@@ -1,12 +1,18 @@
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, type ViewProps } from "react-native";
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
 
 import { haptics } from "@/lib/device/haptics";
 
-export interface TouchableProps extends ViewProps {
+interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
   "aria-label": string;
   onPress: () => void;
-  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The base of everything that can be tapped: it has a name, gives way, and ticks. */
