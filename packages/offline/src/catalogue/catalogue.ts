@@ -1,5 +1,7 @@
 import { type Product, codeKey, foldText, searchWords } from "@sales-crm/domain";
 
+import { JoinedTexts } from "./joined-texts";
+
 /** A product beside the text that searches compare, which starts with its name. */
 export interface CatalogueEntry {
   product: Product;
@@ -23,7 +25,7 @@ export class Catalogue {
   /** By name. */
   readonly categories: readonly string[];
 
-  private readonly entries: readonly CatalogueEntry[];
+  private readonly texts: JoinedTexts;
   private readonly byId = new Map<string, Product>();
   private readonly bySku = new Map<string, Product>();
   private readonly byCategory = new Map<string, Product[]>();
@@ -31,8 +33,9 @@ export class Catalogue {
 
   /** Takes over the array. */
   constructor(entries: CatalogueEntry[]) {
-    this.entries = entries.sort(inSlideOrder);
+    entries.sort(inSlideOrder);
     this.products = entries.map(({ product }) => product);
+    this.texts = new JoinedTexts(entries.map(({ text }) => text));
 
     const firstByName = new Map<string, string>();
     for (const entry of entries) {
@@ -77,9 +80,10 @@ export class Catalogue {
     const exact = this.bySku.get(codeKey(query));
     const leading = exact ? [exact] : [];
     const others: Product[] = [];
-    for (const { product, text } of this.entries) {
-      if (product === exact || !holdsAll(text, words)) continue;
-      (text.startsWith(words[0] ?? "") ? leading : others).push(product);
+    for (const position of this.texts.holdingAll(words)) {
+      const product = this.products[position]!;
+      if (product === exact) continue;
+      (this.texts.startsWith(position, words[0] ?? "") ? leading : others).push(product);
     }
     return leading.concat(others);
   }
@@ -97,9 +101,4 @@ export class Catalogue {
     if (members) members.push(product);
     else this.byCategory.set(category, [product]);
   }
-}
-
-function holdsAll(text: string, words: readonly string[]): boolean {
-  for (const word of words) if (!text.includes(word)) return false;
-  return true;
 }

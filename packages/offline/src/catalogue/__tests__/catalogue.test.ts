@@ -60,6 +60,8 @@ describe("search", () => {
     ["d-7", ["Crème brûlée"]],
     [".*", []],
     ["null", []],
+    ["drinks creme", []],
+    ["drinkscreme", []],
   ])("finds “%s”", (query, expected) => {
     expect(names(catalogue.search(query))).toEqual(expected);
   });
