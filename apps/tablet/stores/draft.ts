@@ -141,7 +141,8 @@ export class DraftStore {
       if (draft === this.draft) this.state.setState(change);
     };
     if (error || failed) return show({ storage: error ? "failed" : "saved", error });
-    show({ error: null });
+    // Every cell hears of a change, so none is made for nothing.
+    if (this.state.getState().error) show({ error: null });
     setTimeout(() => show({ storage: "saved" }), STEADY_MS);
   }
 
