@@ -174,27 +174,46 @@ test.describe("with no service worker", () => {
   });
 });
 
-test("the keyboard covers neither the search nor the note", async ({ tablet, company }) => {
-  const { page } = tablet;
+test.describe("the keyboard", () => {
   const KEYBOARD = 420;
-  const expectAboveKeyboard = (field) =>
+  const expectAboveKeyboard = (control) =>
     expect
       .poll(async () => {
-        const { y, height } = await field.boundingBox();
-        return y >= 0 && y + height <= page.viewportSize().height - KEYBOARD;
+        const { y, height } = await control.boundingBox();
+        return y >= 0 && y + height <= control.page().viewportSize().height - KEYBOARD;
       })
       .toBe(true);
-  await signInToPad(tablet, company);
-  await enterLine(page, { sku: "P000001", splits: 12 });
-  await raiseKeyboard(page, KEYBOARD);
 
-  for (const size of [LANDSCAPE, PORTRAIT, SPLIT_VIEW]) {
-    await page.setViewportSize(size);
-    await expectAboveKeyboard(productSearch(page));
-    if (size !== LANDSCAPE) await page.getByRole("button", { name: /^View order/ }).click();
-    await expectAboveKeyboard(page.getByRole("textbox", { name: "Note for head office" }));
-    if (size !== LANDSCAPE) await button(page, "Close").click();
-  }
+  test("covers neither the search nor the note", async ({ tablet, company }) => {
+    const { page } = tablet;
+    await signInToPad(tablet, company);
+    await enterLine(page, { sku: "P000001", splits: 12 });
+    await raiseKeyboard(page, KEYBOARD);
+
+    for (const size of [LANDSCAPE, PORTRAIT, SPLIT_VIEW]) {
+      await page.setViewportSize(size);
+      await expectAboveKeyboard(productSearch(page));
+      if (size !== LANDSCAPE) await page.getByRole("button", { name: /^View order/ }).click();
+      await expectAboveKeyboard(page.getByRole("textbox", { name: "Note for head office" }));
+      if (size !== LANDSCAPE) await button(page, "Close").click();
+    }
+  });
+
+  test("leaves a found product's plus in reach, also after a slip", async ({ tablet, company }) => {
+    const { page } = tablet;
+    const [{ name, sku }] = company.products;
+    await signInToPad(tablet, company);
+    await tablet.goOffline();
+    await expect(tablet.banner).toBeVisible();
+    await raiseKeyboard(page, KEYBOARD);
+
+    await productSearch(page).fill(sku);
+    await expectAboveKeyboard(button(page, `Add a case of ${name}`));
+    await productSearch(page).press("z");
+    await expect(productCells(page)).toHaveCount(0);
+    await productSearch(page).press("Backspace");
+    await expectAboveKeyboard(button(page, `Add a case of ${name}`));
+  });
 });
 
 test("pictures show offline after a restart, and large with the description on a tap", async ({

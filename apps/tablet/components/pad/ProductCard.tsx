@@ -7,7 +7,7 @@ import { Text, Touchable } from "@/components/ui";
 import { radius, space, themedStyles, usePalette } from "@/lib/design";
 
 import { LastQuantity, OtherLine } from "./CellBadges";
-import { CARD_GAP } from "./layout";
+import { CARD_GAP, CARD_PICTURE_HEIGHT } from "./layout";
 import { Stepper } from "./Stepper";
 import { type ProductCellProps, useProductLine } from "./use-product-line";
 import { packSize, shortQuantity } from "./wording";
@@ -78,7 +78,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: `0 0 0 1px ${palette.border}`,
   },
-  picture: { height: 104 },
+  picture: { height: CARD_PICTURE_HEIGHT },
   last: { position: "absolute", top: 0, left: 0, maxWidth: "100%", paddingHorizontal: space.md },
   other: { position: "absolute", top: 84, right: space.md, pointerEvents: "none" },
   name: { flexGrow: 1, minHeight: 36, marginTop: 6, fontSize: 14, lineHeight: 18 },

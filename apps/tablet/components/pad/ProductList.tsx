@@ -13,7 +13,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Card, List, type ListProps } from "@/components/ui";
 
-import { CARD_GAP } from "./layout";
+import { CARD_GAP, CARD_PICTURE_HEIGHT } from "./layout";
 import type { Pad } from "./pad";
 import { ProductCard } from "./ProductCard";
 import { ProductColumns, ProductRow } from "./ProductRow";
@@ -47,8 +47,12 @@ export const ProductList = memo(function ProductList({
 
   useLayoutEffect(() => {
     place.current = 0;
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    showTopRow(list.current);
   }, [listing]);
+
+  const onLoad = useCallback(() => {
+    if (place.current === 0) showTopRow(list.current);
+  }, []);
 
   const notePlace = useCallback(() => {
     const first = list.current?.getFirstVisibleIndex() ?? 0;
@@ -85,6 +89,7 @@ export const ProductList = memo(function ProductList({
       onEndReachedThreshold={SCREENS_AHEAD}
       numColumns={columns ?? 1}
       renderItem={renderItem}
+      onLoad={onLoad}
       onScroll={notePlace}
       contentContainerStyle={columns ? styles.cards : undefined}
     />
@@ -98,6 +103,14 @@ export const ProductList = memo(function ProductList({
     </Card>
   );
 });
+
+/** Above a keyboard a card may not fit. Its picture then gives way, so that its plus is in reach. */
+function showTopRow(list: FlashListRef<Product> | null): void {
+  const row = list?.getLayout(0);
+  if (!list || !row) return;
+  const overhang = Math.max(0, row.height - list.getWindowSize().height);
+  list.scrollToOffset({ offset: Math.min(overhang, CARD_PICTURE_HEIGHT), animated: false });
+}
 
 interface VisibleFirstProps {
   product: Product;

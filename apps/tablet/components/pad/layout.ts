@@ -3,6 +3,7 @@ import { useWindowDimensions } from "react-native";
 import { space, textScale } from "@/lib/design";
 
 export const CARD_GAP = space.md;
+export const CARD_PICTURE_HEIGHT = 104;
 
 const NARROWEST_CARD = 164;
 /** Below this, a row's columns and the toolbar's single line no longer fit. */
