@@ -22,10 +22,7 @@ import { toast, toastError } from "./prompts";
 
 interface DraftState {
   draft: Draft;
-  /**
-   * The lines as they were when one last came or went, for what does not show their quantities.
-   * It follows a frame later, so that a tap's figure and total do not wait for a new row.
-   */
+  /** The lines as they were when one last came or went, for what does not show their quantities. */
   roster: readonly OrderLine[];
   /** "saved" only while what is on disk is what is on the screen. */
   storage: "saved" | "saving" | "failed";
@@ -40,8 +37,6 @@ const STEADY_MS = 300;
 
 const sameLines = (a: readonly OrderLine[], b: readonly OrderLine[]): boolean =>
   a.length === b.length && a.every((line, index) => line.id === b[index]?.id);
-
-const afterPaint = (work: () => void): void => void requestAnimationFrame(() => setTimeout(work));
 
 /** The draft on the screen. An edit shows at once and is stored as it is made. */
 export class DraftStore {
@@ -131,11 +126,14 @@ export class DraftStore {
 
   /** The engine writes in the order asked, and each save holds the whole draft, so the last decides. */
   private async store(draft: Draft): Promise<void> {
+    const { roster, storage } = this.state.getState();
     // A failure stays on the screen until a save has worked.
-    const failed = this.state.getState().storage === "failed";
-    if (!sameLines(this.draft.lines, draft.lines))
-      afterPaint(() => this.state.setState({ roster: this.draft.lines }));
-    this.state.setState({ draft, storage: failed ? "failed" : "saving" });
+    const failed = storage === "failed";
+    this.state.setState({
+      draft,
+      roster: sameLines(roster, draft.lines) ? roster : draft.lines,
+      storage: failed ? "failed" : "saving",
+    });
     const error = await this.engine.drafts.save(draft).then(() => null, messageOf);
     const show = (change: Partial<DraftState>): void => {
       if (draft === this.draft) this.state.setState(change);
