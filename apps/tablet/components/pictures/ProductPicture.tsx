@@ -1,11 +1,10 @@
 import type { PictureSize } from "@sales-crm/domain";
-import { Image } from "expo-image";
 import { type ReactNode, memo, useSyncExternalStore } from "react";
 import { type ImageStyle, type StyleProp, View } from "react-native";
 
 import { Icon } from "@/components/ui";
 import { radius, themedStyles } from "@/lib/design";
-import { usePictureUri } from "@/lib/device/picture-folder";
+import { StoredPicture } from "@/lib/device/StoredPicture";
 import { usePictures } from "@/lib/engine";
 
 interface ProductPictureProps {
@@ -34,31 +33,6 @@ export const ProductPicture = memo(function ProductPicture({
     </View>
   );
 });
-
-interface StoredPictureProps {
-  name: string;
-  onLost: (name: string) => void;
-  style: StyleProp<ImageStyle>;
-}
-
-function StoredPicture({ name, onLost, style }: StoredPictureProps): ReactNode {
-  const uri = usePictureUri(name, onLost);
-  if (!uri) return <View style={style} />;
-  return (
-    <Image
-      aria-hidden
-      source={uri}
-      recyclingKey={name}
-      contentFit="contain"
-      // The file is our disk cache already; a second copy would only fill the tablet.
-      cachePolicy="memory"
-      loading="eager"
-      accessibilityLabel=""
-      onError={() => onLost(name)}
-      style={style}
-    />
-  );
-}
 
 const useStyles = themedStyles((palette) => ({
   frame: {

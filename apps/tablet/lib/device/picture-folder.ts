@@ -20,5 +20,4 @@ export const pictureFolder: PictureFolder = {
 };
 
 /** The address of a stored picture. Whether the file is still there shows when it is loaded. */
-export const usePictureUri = (name: string, _onLost: (name: string) => void): string | undefined =>
-  `${Paths.cache.uri}pictures/${name}`;
+export const pictureUri = (name: string): string => `${Paths.cache.uri}pictures/${name}`;
