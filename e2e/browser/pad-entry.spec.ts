@@ -204,6 +204,28 @@ test("a hardware keyboard enters line after line without a pause", async ({ tabl
   await expect(productSearch(page)).toHaveValue("");
 });
 
+test.describe("on a touch screen", () => {
+  test.use({ hasTouch: true });
+
+  test("plus and minus leave the search ready for the next product", async ({
+    tablet,
+    company,
+  }) => {
+    const { page } = tablet;
+    const [{ name, sku }] = company.products;
+    await signInToPad(tablet, company);
+    await productSearch(page).fill(sku);
+
+    await button(page, `Add a case of ${name}`).tap();
+    await button(page, `Add a case of ${name}`).click();
+    await expect(shownTotal(page)).toHaveText("£48.00");
+    await button(page, `Remove a case of ${name}`).tap();
+
+    await expect(shownTotal(page)).toHaveText("£24.00");
+    await expect(productSearch(page)).toBeFocused();
+  });
+});
+
 test.describe("with no products", () => {
   test.use({ companySize: { products: 0 } });
 

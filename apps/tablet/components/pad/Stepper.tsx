@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type PointerEvent, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/ui";
 import { TOUCH_TARGET, type Tone, radius, space, usePalette } from "@/lib/design";
@@ -20,6 +20,9 @@ interface StepperProps {
   large?: boolean;
   style?: StyleProp<ViewStyle>;
 }
+
+/** A browser would move the focus to the button, and so close the keyboard of the search. */
+const leaveFocusAlone = (event: PointerEvent): void => event.preventDefault();
 
 export function Stepper({
   productName,
@@ -43,6 +46,7 @@ export function Stepper({
       <Touchable
         aria-label={`Remove a ${unit} of ${productName}`}
         disabled={count === 0}
+        onPointerDown={leaveFocusAlone}
         onPress={() => onStep(-1)}
         style={button}
       >
@@ -63,6 +67,7 @@ export function Stepper({
       </Touchable>
       <Touchable
         aria-label={`Add a ${unit} of ${productName}`}
+        onPointerDown={leaveFocusAlone}
         onPress={() => onStep(1)}
         style={[button, { backgroundColor: solid ? accent.solid : accent.tint }]}
       >
