@@ -31,12 +31,24 @@ export interface Draft {
 export const isBlank = (draft: Draft): boolean =>
   draft.lines.length === 0 && draft.note.trim() === "";
 
-export const findLine = (
-  draft: Draft,
+type LinesByProduct = Record<LineType, Map<string, OrderLine>>;
+
+/** After an edit, every cell on the screen looks for its line. They share one pass over the order. */
+const indexes = new WeakMap<Draft["lines"], LinesByProduct>();
+
+export function findLine(
+  { lines }: Draft,
   productId: string,
   lineType: LineType,
-): OrderLine | undefined =>
-  draft.lines.find((line) => line.lineType === lineType && line.productId === productId);
+): OrderLine | undefined {
+  let index = indexes.get(lines);
+  if (!index) {
+    index = { sale: new Map(), distribution: new Map() };
+    for (const line of lines) index[line.lineType].set(line.productId, line);
+    indexes.set(lines, index);
+  }
+  return index[lineType].get(productId);
+}
 
 /** A line for nothing yet, at the product's price of today. */
 export function newLine(id: string, product: Product, lineType: LineType): OrderLine {
