@@ -2,6 +2,7 @@ import sharp from "sharp";
 
 import { expectAccessible } from "../support/accessibility";
 import { fileForm } from "../support/api";
+import { aLine, anOrder } from "../support/company";
 import { clippedText, enlargeText, raiseKeyboard } from "../support/device-settings";
 import {
   addCase,
@@ -199,9 +200,16 @@ test.describe("the keyboard", () => {
     }
   });
 
-  test("leaves a found product's plus in reach, also after a slip", async ({ tablet, company }) => {
+  test("leaves a found product's plus and last quantity in reach, also after a slip", async ({
+    tablet,
+    company,
+  }) => {
     const { page } = tablet;
-    const [{ name, sku }] = company.products;
+    const [product] = company.products;
+    const { name, sku } = product;
+    await company.rep.send(
+      anOrder({ customerId: company.customers[0].id, lines: [aLine(product)] }),
+    );
     await signInToPad(tablet, company);
     await tablet.goOffline();
     await expect(tablet.banner).toBeVisible();
@@ -213,6 +221,7 @@ test.describe("the keyboard", () => {
     await expect(productCells(page)).toHaveCount(0);
     await productSearch(page).press("Backspace");
     await expectAboveKeyboard(button(page, `Add a case of ${name}`));
+    await expect(page.getByText("Last 1 cs")).toBeInViewport({ ratio: 1 });
   });
 });
 

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { NO_CHARGE, withSizeUnbroken } from "@/components/orders/wording";
 import { ProductPicture } from "@/components/pictures/ProductPicture";
 import { Text, Touchable } from "@/components/ui";
-import { radius, space, themedStyles, usePalette } from "@/lib/design";
+import { TOUCH_TARGET, radius, space, themedStyles, usePalette } from "@/lib/design";
 
 import { LastQuantity, OtherLine } from "./CellBadges";
 import { CARD_GAP, CARD_PICTURE_HEIGHT } from "./layout";
@@ -79,8 +79,15 @@ const useStyles = themedStyles((palette) => ({
     boxShadow: `0 0 0 1px ${palette.border}`,
   },
   picture: { height: CARD_PICTURE_HEIGHT },
-  last: { position: "absolute", top: 0, left: 0, maxWidth: "100%", paddingHorizontal: space.md },
-  other: { position: "absolute", top: 84, right: space.md, pointerEvents: "none" },
+  // At the picture's foot, since its top gives way to a keyboard.
+  last: {
+    position: "absolute",
+    top: CARD_PICTURE_HEIGHT + 2 * space.sm - TOUCH_TARGET,
+    left: 0,
+    maxWidth: "100%",
+    paddingHorizontal: space.md,
+  },
+  other: { position: "absolute", top: space.md, right: space.md, pointerEvents: "none" },
   name: { flexGrow: 1, minHeight: 36, marginTop: 6, fontSize: 14, lineHeight: 18 },
   price: { fontSize: 15, lineHeight: 18 },
   stepper: { marginTop: 6 },
